@@ -1,0 +1,3 @@
+export * from "./condition";
+export * from "./kinds";
+export type { ConditionField } from "./types";

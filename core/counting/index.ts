@@ -1,0 +1,2 @@
+export * from "./favourable";
+export * from "./totals";

@@ -1,0 +1,8 @@
+export * from "./applyCommand";
+export * from "./board";
+export type * from "./commandTypes";
+export * from "./die";
+export { ADD_COUNT_RANGE } from "./editCommands";
+export * from "./history";
+export * from "./rollRecord";
+export * from "./snapshot";

@@ -1,0 +1,26 @@
+import type { Clock } from "@/core/clock";
+import type { FillRandomBytes, RandomSource } from "@/core/random";
+import type { Scheduler } from "@/core/scheduler";
+import type { KeyValueStorage } from "@/data/keyValueStorage";
+import type { Persistence } from "@/data/persistence";
+
+export type HapticFeedback = "roll" | "selection" | "refusal";
+
+export interface Haptics {
+  playFeedback(feedback: HapticFeedback): void;
+}
+
+/** Everything that an entry point passes to the root component. */
+export interface PlatformServices {
+  readonly fillRandomBytes: FillRandomBytes;
+  readonly storage: KeyValueStorage;
+  readonly clock: Clock;
+  readonly haptics: Haptics;
+}
+
+/** The platform services plus the app-wide singletons that are built on them. */
+export interface Services extends PlatformServices {
+  readonly random: RandomSource;
+  readonly scheduler: Scheduler;
+  readonly persistence: Persistence;
+}
