@@ -1,0 +1,3 @@
+export { DiceRow } from "./DiceRow";
+export { DieFace } from "./DieFace";
+export { DieTypeGrid } from "./DieTypeGrid";
