@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type DocumentTitleOptions,
+  type LinkingOptions,
+} from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { Platform } from "react-native";
+
+import { ROLL_STACK_PATHS } from "@/screens/rollRoutes";
+import type { TabParams } from "@/screens/routes";
+import { SIMULATE_STACK_PATHS } from "@/screens/simulateRoutes";
+import { StatsScreen } from "@/screens/StatsScreen";
+import { useTheme } from "@/theme";
+
+import { RollStack } from "./RollStack";
+import { SimulateStack } from "./SimulateStack";
+import { TabBar } from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+/** URLs make Back and reload work in a browser. The phone app takes no links. */
+const LINKING: LinkingOptions<TabParams> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: {
+    screens: {
+      Stats: "stats",
+      Roll: { initialRouteName: "Boards", screens: ROLL_STACK_PATHS },
+      Simulate: { initialRouteName: "Events", screens: SIMULATE_STACK_PATHS },
+    },
+  },
+};
+
+const DOCUMENT_TITLE: DocumentTitleOptions = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · Pipwright`,
+};
+
+export function RootNavigator() {
+  const { isDark, colors } = useTheme();
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const theme = {
+    ...baseTheme,
+    colors: { ...baseTheme.colors, background: colors.backgroundBottom },
+  };
+  return (
+    <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <Tabs.Navigator
+        initialRouteName="Roll"
+        backBehavior="history"
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Stats" component={StatsScreen} />
+        <Tabs.Screen name="Roll" component={RollStack} />
+        <Tabs.Screen name="Simulate" component={SimulateStack} />
+      </Tabs.Navigator>
+    </NavigationContainer>
+  );
+}

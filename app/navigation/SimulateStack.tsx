@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { EventEditorScreen } from "@/screens/EventEditorScreen";
+import { EventsScreen } from "@/screens/EventsScreen";
+import { ResultsScreen } from "@/screens/ResultsScreen";
+import type { SimulateStackParams } from "@/screens/simulateRoutes";
+
+import { useStackOptions } from "./useStackOptions";
+
+const Stack = createNativeStackNavigator<SimulateStackParams>();
+
+export function SimulateStack() {
+  return (
+    <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Screen name="Events" component={EventsScreen} />
+      <Stack.Screen
+        name="EventEditor"
+        component={EventEditorScreen}
+        options={{ title: "Event editor" }}
+      />
+      <Stack.Screen name="Results" component={ResultsScreen} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,10 @@
+import { registerApp } from "@/app/registerApp";
+
+import { DEMO_DATA } from "./demoData";
+import { createSampleStorage } from "./sampleStorage";
+import { createMemoryStorage } from "./standIns/memoryStorage";
+import { createStandInServices } from "./standIns/services";
+
+const sampleValues = createSampleStorage(DEMO_DATA).then(({ values }) => values);
+
+registerApp(createStandInServices({ storage: createMemoryStorage(sampleValues) }));

@@ -1,0 +1,16 @@
+import { clock } from "@/platform/clock";
+import type { PlatformServices } from "@/services";
+
+import { createMemoryStorage } from "./memoryStorage";
+import { createSeededBytes } from "./seededBytes";
+
+/** Services that touch neither the device nor the network. */
+export function createStandInServices(overrides: Partial<PlatformServices> = {}): PlatformServices {
+  return {
+    fillRandomBytes: createSeededBytes(1),
+    storage: createMemoryStorage(),
+    clock,
+    haptics: { playFeedback: () => {} },
+    ...overrides,
+  };
+}

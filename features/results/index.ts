@@ -1,0 +1,1 @@
+export { EventResults } from "./components/EventResults";

@@ -1,0 +1,3 @@
+export { SettingsThemeProvider } from "./components/SettingsThemeProvider";
+export { SettingsStoreContext, useSettings } from "./hooks/useSettings";
+export { createSettingsStore } from "./settingsStore";

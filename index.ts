@@ -1,0 +1,4 @@
+import { registerApp } from "@/app/registerApp";
+import { platformServices } from "@/platform";
+
+registerApp(platformServices);
