@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 
-import { Header, Screen } from "@/components";
+import { Header, IconButton, Screen } from "@/components";
 import { BoardTable, useBoards } from "@/features/boards";
 
 import { NotFoundScreen } from "./NotFoundScreen";
@@ -15,7 +15,13 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
   if (!board) return <NotFoundScreen subject="board" onBack={navigation.goBack} />;
   return (
     <Screen>
-      <Header overline="Board" title={board.name} onBack={navigation.goBack} />
+      <Header overline="Board" title={board.name} onBack={navigation.goBack}>
+        <IconButton
+          icon="radio-outline"
+          label="Share live"
+          onPress={() => navigation.navigate("Live", { boardId })}
+        />
+      </Header>
       <BoardTable board={board} />
     </Screen>
   );

@@ -4,10 +4,17 @@ import type { Scheduler } from "@/core/scheduler";
 import type { KeyValueStorage } from "@/data/keyValueStorage";
 import type { Persistence } from "@/data/persistence";
 
+import type { Files } from "./files";
+
 export type HapticFeedback = "roll" | "selection" | "refusal";
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;
+}
+
+export interface Clipboard {
+  /** Resolves to false if the platform refuses. */
+  copyText(text: string): Promise<boolean>;
 }
 
 /** Everything that an entry point passes to the root component. */
@@ -16,6 +23,8 @@ export interface PlatformServices {
   readonly storage: KeyValueStorage;
   readonly clock: Clock;
   readonly haptics: Haptics;
+  readonly clipboard: Clipboard;
+  readonly files: Files;
 }
 
 /** The platform services plus the app-wide singletons that are built on them. */

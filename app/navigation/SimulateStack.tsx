@@ -4,6 +4,7 @@ import { EventEditorScreen } from "@/screens/EventEditorScreen";
 import { EventsScreen } from "@/screens/EventsScreen";
 import { ResultsScreen } from "@/screens/ResultsScreen";
 import type { SimulateStackParams } from "@/screens/simulateRoutes";
+import { WhatIfScreen } from "@/screens/WhatIfScreen";
 
 import { useStackOptions } from "./useStackOptions";
 
@@ -19,6 +20,7 @@ export function SimulateStack() {
         options={{ title: "Event editor" }}
       />
       <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="WhatIf" component={WhatIfScreen} options={{ title: "What if" }} />
     </Stack.Navigator>
   );
 }

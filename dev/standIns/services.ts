@@ -11,6 +11,8 @@ export function createStandInServices(overrides: Partial<PlatformServices> = {})
     storage: createMemoryStorage(),
     clock,
     haptics: { playFeedback: () => {} },
+    clipboard: { copyText: async () => true },
+    files: { saveFile: async () => false, shareFile: async () => {}, pickFile: async () => null },
     ...overrides,
   };
 }

@@ -1,0 +1,5 @@
+import { setStringAsync } from "expo-clipboard";
+
+import type { Clipboard } from "@/services";
+
+export const clipboard: Clipboard = { copyText: (text) => setStringAsync(text) };
