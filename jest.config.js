@@ -22,7 +22,11 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // The entry point that Metro takes, from the package's "react-native" field.
+    "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
     ...expoPreset.transformIgnorePatterns.slice(1),

@@ -3,7 +3,6 @@ import "react-native-gesture-handler/jestSetup";
 import mockSafeAreaContext from "react-native-safe-area-context/jest/mock";
 
 jest.mock("react-native-safe-area-context", () => mockSafeAreaContext);
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual("@gorhom/bottom-sheet/mock"));
 
 // The first render of a file transforms React Native's lazily required modules.
 configure({ asyncUtilTimeout: 20_000 });
