@@ -24,10 +24,9 @@ export function addDice(dice: readonly Die[], sides: DieSides, count: number): C
 }
 
 export function removeDice(dice: readonly Die[], selectedDice: readonly Die[]): CommandResult {
-  return createResult(
-    dice.filter((die) => !selectedDice.includes(die)),
-    createAction("remove", selectedDice),
-  );
+  const remainingDice = dice.filter((die) => !selectedDice.includes(die));
+  const kind = remainingDice.length === 0 && selectedDice.length > 1 ? "clear" : "remove";
+  return createResult(remainingDice, createAction(kind, selectedDice));
 }
 
 export function setDiceFrozen(

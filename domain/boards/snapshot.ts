@@ -6,6 +6,7 @@ export const ACTION_KINDS = [
   "create",
   "add",
   "remove",
+  "clear",
   "rollAll",
   "rollSort",
   "rollNext",
