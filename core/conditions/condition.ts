@@ -1,3 +1,5 @@
+import { formatInteger, formatQuantity } from "../format";
+import { parseIntegerInRange } from "../integerRange";
 import { CONDITION_KINDS, type ConditionKind } from "./kinds";
 
 export const MAX_CLAUSE_COUNT = 4;
@@ -26,8 +28,21 @@ export function describeCondition({ operator, clauses }: Condition): string {
   return sentence.charAt(0).toUpperCase() + sentence.slice(1);
 }
 
-export function testTotal({ operator, clauses }: Condition, total: number): boolean {
-  const testClause = ({ kind, values, isNegated }: Clause) =>
-    CONDITION_KINDS[kind].testTotal(values, total) !== isNegated;
-  return operator === "and" ? clauses.every(testClause) : clauses.some(testClause);
+/** Returns a message for the player, or null if the clause is valid. */
+export function getClauseError({ kind, values }: Clause): string | null {
+  const definition = CONDITION_KINDS[kind];
+  const { fields } = definition;
+  const minValueCount = fields.filter((field) => !field.isOptional).length;
+  if (values.length < minValueCount || values.length > fields.length) {
+    if (fields.length === 0) return `${kind} takes no numbers`;
+    const range = minValueCount < fields.length ? `${minValueCount} to ` : "";
+    const example = fields.slice(0, minValueCount).map((field) => field.defaultValue);
+    return `${kind} takes ${range}${formatQuantity(fields.length, "number")}, as in "${kind} ${example.join(" ")}"`;
+  }
+  for (const [index, field] of fields.slice(0, values.length).entries()) {
+    if (parseIntegerInRange(String(values[index]), field) === null) {
+      return `${field.label} must be a whole number from ${field.min} to ${formatInteger(field.max)}`;
+    }
+  }
+  return definition.getValuesError?.(values) ?? null;
 }

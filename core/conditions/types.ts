@@ -1,4 +1,5 @@
 import type { IntegerRange } from "../integerRange";
+import type { RollTally } from "./rollTally";
 
 /** One number of a clause, in the order that event text writes it. */
 export interface ConditionField extends IntegerRange {
@@ -10,11 +11,16 @@ export interface ConditionField extends IntegerRange {
   readonly isOptional?: boolean;
 }
 
+export type TallyTest = (tally: RollTally) => boolean;
+
 export interface ConditionKindDefinition {
   readonly title: string;
   readonly example: string;
   readonly fields: readonly ConditionField[];
+  /** Checks a rule between fields. Returns a message for the player, or null. */
+  getValuesError?(values: readonly number[]): string | null;
   /** Returns a lower-case phrase in the player's language. */
   describeClause(values: readonly number[], isNegated: boolean): string;
-  testTotal(values: readonly number[], total: number): boolean;
+  readonly dependsOnTotalOnly?: boolean;
+  createTest(values: readonly number[]): TallyTest;
 }
