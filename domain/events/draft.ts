@@ -5,12 +5,11 @@ import {
   type ConditionKind,
 } from "@/core/conditions";
 import { countDice, MAX_DIE_COUNT, normalizePool, type DieSides, type Pool } from "@/core/dice";
-import { parseIntegerInRange, type IntegerRange } from "@/core/integerRange";
+import { parseIntegerInRange } from "@/core/integerRange";
 
 import { getNameError } from "../names";
 import { TRIALS_RANGE, type EventDefinition } from "./event";
-
-export const DIE_COUNT_RANGE: IntegerRange = { min: 1, max: MAX_DIE_COUNT };
+import { DIE_COUNT_RANGE } from "./validation";
 
 export interface ClauseDraft {
   readonly kind: ConditionKind;
