@@ -22,6 +22,10 @@ export class ManualClock implements Clock {
     return () => void this.timers.delete(timer);
   }
 
+  countTimers(): number {
+    return this.timers.size;
+  }
+
   /** Runs the timers that fall due within `durationMs`, in order of their due times. */
   advanceTime(durationMs: number): void {
     const endTime = this.time + durationMs;

@@ -1,0 +1,5 @@
+export * from "./constants";
+export * from "./messages";
+export * from "./nickname";
+export type * from "./payloads";
+export * from "./sessionCode";
