@@ -3,6 +3,7 @@ import { createScheduler } from "@/core/scheduler";
 import { createPersistence } from "@/data/persistence";
 import { createBoardsStore } from "@/features/boards";
 import { createEventsStore } from "@/features/events";
+import { createLiveStore } from "@/features/live";
 import { createSettingsStore } from "@/features/settings";
 import type { PlatformServices, Services } from "@/services";
 
@@ -26,6 +27,7 @@ export function createRuntime(platform: PlatformServices) {
   };
   const boardsStore = createBoardsStore(services);
   const eventsStore = createEventsStore(services);
+  const liveStore = createLiveStore(services, boardsStore);
 
   async function loadStores(): Promise<void> {
     await Promise.all([
@@ -36,5 +38,5 @@ export function createRuntime(platform: PlatformServices) {
     void persistence.measureUnreadValues();
   }
 
-  return { services, settingsStore, boardsStore, eventsStore, loadStores };
+  return { services, settingsStore, boardsStore, eventsStore, liveStore, loadStores };
 }

@@ -1,7 +1,6 @@
 import * as z from "zod/mini";
 
 import { parseIntegerInRange } from "@/core/integerRange";
-import { DEFAULT_SERVER_PORT } from "@/domain/live";
 
 export interface ServerConfig {
   /** Undefined listens on every interface. */
@@ -11,10 +10,11 @@ export interface ServerConfig {
   readonly isBehindProxy: boolean;
 }
 
+const DEFAULT_PORT = 8787;
 const PORT_RANGE = { min: 0, max: 65_535 };
 
 export function readConfig({ HOST, PORT, TRUST_PROXY }: NodeJS.Dict<string>): ServerConfig {
-  const port = PORT ? parseIntegerInRange(PORT, PORT_RANGE) : DEFAULT_SERVER_PORT;
+  const port = PORT ? parseIntegerInRange(PORT, PORT_RANGE) : DEFAULT_PORT;
   if (port === null) {
     throw new RangeError(`PORT must be an integer from 0 to ${PORT_RANGE.max}, got "${PORT}"`);
   }

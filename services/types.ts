@@ -1,8 +1,11 @@
+import type { StoreApi } from "zustand/vanilla";
+
 import type { Clock } from "@/core/clock";
 import type { FillRandomBytes, RandomSource } from "@/core/random";
 import type { Scheduler } from "@/core/scheduler";
 import type { KeyValueStorage } from "@/data/keyValueStorage";
 import type { Persistence } from "@/data/persistence";
+import type { DeviceStatus, LiveTransport } from "@/domain/live";
 
 import type { Files } from "./files";
 
@@ -25,6 +28,13 @@ export interface PlatformServices {
   readonly haptics: Haptics;
   readonly clipboard: Clipboard;
   readonly files: Files;
+  /** Opens the system's share sheet. Resolves to false if the platform has none. */
+  readonly shareText: (text: string) => Promise<boolean>;
+  readonly deviceStatus: StoreApi<DeviceStatus>;
+  /** Stops the screen from locking until the returned function is called. */
+  readonly keepAwake: () => () => void;
+  /** Null in a build that has no server address. */
+  readonly liveTransport: LiveTransport | null;
 }
 
 /** The platform services plus the app-wide singletons that are built on them. */

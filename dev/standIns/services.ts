@@ -1,5 +1,7 @@
+import type { DeviceStatus } from "@/domain/live";
 import { clock } from "@/platform/clock";
 import type { PlatformServices } from "@/services";
+import { createStore } from "zustand/vanilla";
 
 import { createMemoryStorage } from "./memoryStorage";
 import { createSeededBytes } from "./seededBytes";
@@ -13,6 +15,10 @@ export function createStandInServices(overrides: Partial<PlatformServices> = {})
     haptics: { playFeedback: () => {} },
     clipboard: { copyText: async () => true },
     files: { saveFile: async () => false, shareFile: async () => {}, pickFile: async () => null },
+    shareText: async () => true,
+    deviceStatus: createStore<DeviceStatus>(() => ({ isOnline: true, isForeground: true })),
+    keepAwake: () => () => {},
+    liveTransport: null,
     ...overrides,
   };
 }

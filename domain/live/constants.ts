@@ -1,5 +1,3 @@
-export const DEFAULT_SERVER_PORT = 8787;
-
 /** Includes the host, and participants who are reconnecting. */
 export const MAX_PARTICIPANT_COUNT = 8;
 

@@ -1,5 +1,11 @@
+export * from "./boardUpdates";
 export * from "./constants";
+export type { FeedEntry } from "./feed";
+export * from "./liveClient";
 export * from "./messages";
 export * from "./nickname";
+export * from "./participants";
 export type * from "./payloads";
+export * from "./session";
 export * from "./sessionCode";
+export type * from "./transport";

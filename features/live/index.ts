@@ -1,0 +1,2 @@
+export { LiveStoreContext, useIsLiveSessionActive, useSharedBoardId } from "./hooks/useLive";
+export { createLiveStore } from "./liveStore";

@@ -1,0 +1,3 @@
+export function getBundlerHostname(): string {
+  return location.hostname;
+}
