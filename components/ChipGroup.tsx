@@ -1,3 +1,5 @@
+import { ScrollView } from "react-native";
+
 import { Chip } from "./Chip";
 import { Row } from "./Flex";
 
@@ -14,9 +16,25 @@ export interface OptionGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange }: OptionGroupProps<Value>) {
-  return (
-    <Row wrap role="radiogroup" aria-label={label} style={{ flexShrink: 1 }}>
+interface ChipGroupProps<Value> extends OptionGroupProps<Value> {
+  /** Keeps the chips on one line that scrolls sideways. By default they wrap. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value>({
+  label,
+  options,
+  value,
+  isScrollable = false,
+  onChange,
+}: ChipGroupProps<Value>) {
+  const chips = (
+    <Row
+      wrap={!isScrollable}
+      role="radiogroup"
+      aria-label={label}
+      style={{ flexShrink: isScrollable ? 0 : 1 }}
+    >
       {options.map((option) => (
         <Chip
           key={option.label}
@@ -26,5 +44,11 @@ export function ChipGroup<Value>({ label, options, value, onChange }: OptionGrou
         />
       ))}
     </Row>
+  );
+  if (!isScrollable) return chips;
+  return (
+    <ScrollView horizontal style={{ flexGrow: 0, flexShrink: 0 }}>
+      {chips}
+    </ScrollView>
   );
 }

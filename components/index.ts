@@ -13,6 +13,7 @@ export { Input, IntegerInput } from "./Input";
 export { Caption, Label } from "./Label";
 export { ListCard } from "./ListCard";
 export { ModeToggle } from "./ModeToggle";
+export { LoadingCard, NoticeCard } from "./NoticeCard";
 export { PrimaryButton } from "./PrimaryButton";
 export { ProgressBar } from "./ProgressBar";
 export { Screen, ScreenScrollView } from "./Screen";

@@ -40,3 +40,13 @@ export function getMaxTotal(pool: Pool): number {
 export function formatPool(pool: Pool): string {
   return pool.map(({ sides, count }) => `${count}×D${sides}`).join(", ");
 }
+
+/** Returns the sides of each die of `pool`, in ascending order. */
+export function listDieSides(pool: Pool): DieSides[] {
+  return pool.flatMap(({ sides, count }) => new Array<DieSides>(count).fill(sides));
+}
+
+/** Returns `pool` with one die fewer for each element of `removedSides`. */
+export function removeFromPool(pool: Pool, removedSides: readonly DieSides[]): Pool {
+  return normalizePool([...pool, ...removedSides.map((sides) => ({ sides, count: -1 }))]);
+}

@@ -11,3 +11,10 @@ export function formatQuantity(count: number, singular: string, plural = `${sing
 export function formatDieCount(dieCount: number): string {
   return formatQuantity(dieCount, "die", "dice");
 }
+
+/** Formats a non-negative number with up to two decimals, such as "13.5" or "10,100". */
+export function formatDecimal(value: number): string {
+  return String(Number(value.toFixed(2))).replace(/^\d+/, (digits) =>
+    formatInteger(Number(digits)),
+  );
+}

@@ -1,11 +1,17 @@
 import { formatInteger } from "./format";
-import { divideCounts, divideToScientific, type Odds, type ScientificNumber } from "./odds";
+import {
+  createOdds,
+  divideCounts,
+  divideToScientific,
+  type Odds,
+  type ScientificNumber,
+} from "./odds";
 
 const SUPERSCRIPT_DIGITS = "⁰¹²³⁴⁵⁶⁷⁸⁹";
 const MAX_PERCENT_DECIMALS = 6;
 const MAX_UNABBREVIATED_COUNT = 999_999_999n;
 
-function formatScientific({ mantissa, exponent }: ScientificNumber): string {
+export function formatScientific({ mantissa, exponent }: ScientificNumber): string {
   const rounded = Number(mantissa.toFixed(2));
   if (rounded === 10) return formatScientific({ mantissa: 1, exponent: exponent + 1 });
   const superscript = String(exponent)
@@ -57,4 +63,22 @@ export function formatFraction({ favourable, outcomes }: Odds): string {
   return favourableText === outcomesText && favourable !== outcomes
     ? `all but ${formatCount(outcomes - favourable)} of ${outcomesText}`
     : `${favourableText} of ${outcomesText}`;
+}
+
+const ESTIMATE_RESOLUTION = 1e12;
+
+/**
+ * Formats a floating-point probability, given as its base-10 logarithm so that 10^-400 does not
+ * underflow. It was not counted, so it never reads as 0% or 100%.
+ */
+export function formatLogProbability(log10Probability: number): string {
+  if (log10Probability === -Infinity)
+    return `<${(10 ** -MAX_PERCENT_DECIMALS).toFixed(MAX_PERCENT_DECIMALS)}%`;
+  const log10Percent = log10Probability + 2;
+  if (log10Percent < -MAX_PERCENT_DECIMALS - 1) {
+    const exponent = Math.floor(log10Percent);
+    return `${formatScientific({ mantissa: 10 ** (log10Percent - exponent), exponent })}%`;
+  }
+  const scaled = Math.round(10 ** log10Probability * ESTIMATE_RESOLUTION);
+  return formatPercent(createOdds(Math.min(scaled, ESTIMATE_RESOLUTION - 1), ESTIMATE_RESOLUTION));
 }

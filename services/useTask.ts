@@ -5,7 +5,8 @@ import type { Task } from "@/core/scheduler";
 import { useServices } from "./ServicesContext";
 
 export type TaskState<Result> =
-  { readonly status: "idle" | "running" } | { readonly status: "done"; readonly result: Result };
+  | { readonly status: "idle" | "running"; readonly result?: undefined }
+  | { readonly status: "done"; readonly result: Result };
 
 /**
  * Runs a task on the scheduler while mounted. A new `createTask` cancels the previous task and

@@ -32,6 +32,10 @@ const LIGHT_DIE_COLORS: Record<DieSides, string> = {
   100: "#595E74",
 };
 
+function createHeatScale(...groups: { text: string; fills: string[] }[]) {
+  return groups.flatMap(({ text, fills }) => fills.map((fill) => ({ fill, text })));
+}
+
 export const DARK_COLORS = {
   backgroundTop: "#0B0E1A",
   backgroundBottom: "#060812",
@@ -64,13 +68,19 @@ export const DARK_COLORS = {
   frozenFill: "rgba(108, 196, 245, 0.12)",
   /** Chart marks that carry no emphasis, such as failing outcomes. */
   neutralMark: "#5C6184",
+  /** Heat map cells, from no chance to the highest, each with a text colour that is legible on it. */
+  heat: createHeatScale(
+    { text: "#A7A8B8", fills: ["#20222F"] },
+    { text: "#F5F3EA", fills: ["#322F2D", "#443E34", "#574F3C", "#6D6144"] },
+    { text: "#171204", fills: ["#978556", "#B19A61", "#CCB16C", "#E8C878"] },
+  ),
   dice: DARK_DIE_COLORS,
   pip: "#0B0E1A",
 };
 
 export type Colors = typeof DARK_COLORS;
 
-export type ColorRole = Exclude<keyof Colors, "dice">;
+export type ColorRole = Exclude<keyof Colors, "dice" | "heat">;
 
 export const LIGHT_COLORS: Colors = {
   backgroundTop: "#F5EFE3",
@@ -100,6 +110,11 @@ export const LIGHT_COLORS: Colors = {
   frozen: "#0F6096",
   frozenFill: "rgba(20, 111, 172, 0.1)",
   neutralMark: "#9C8F7C",
+  heat: createHeatScale(
+    { text: "#5F5666", fills: ["#F1EADC"] },
+    { text: "#221C2B", fills: ["#F3E0B6", "#ECD094", "#E2BC72", "#D4A553", "#C28C38"] },
+    { text: "#FFF8EA", fills: ["#9A6414", "#8D580B", "#804C03"] },
+  ),
   dice: LIGHT_DIE_COLORS,
   pip: "#FFF8EA",
 };

@@ -3,30 +3,34 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Svg, { Line, Path, Rect } from "react-native-svg";
 
-import { formatInteger } from "@/core/format";
 import { useScreenSize, useTheme } from "@/theme";
 
 import { useLayoutSize } from "../useLayoutSize";
 import { useScrubGesture } from "../useScrubGesture";
 import { AxisText } from "./AxisText";
 import { layOutBarChart, type Bar } from "./barChartLayout";
+import { formatAxisPercent } from "./chanceScale";
 
 interface BarChartProps {
   /** The accessible name. */
   label: string;
-  /** Values are fractions from 0 to 1, and the y axis shows them as percentages. */
   bars: readonly Bar[];
+  /** Labels the y axis. By default, values are fractions that are shown as percentages. */
+  formatValue?: (value: number) => string;
   /** Drawn as a dashed horizontal line. */
   referenceValue?: number;
   selectedIndex: number | null;
   onSelect: (index: number) => void;
 }
 
-function formatAxisPercent(fraction: number): string {
-  return `${Number((fraction * 100).toPrecision(3))}%`;
-}
-
-export function BarChart({ label, bars, referenceValue, selectedIndex, onSelect }: BarChartProps) {
+export function BarChart({
+  label,
+  bars,
+  formatValue = formatAxisPercent,
+  referenceValue,
+  selectedIndex,
+  onSelect,
+}: BarChartProps) {
   const { colors } = useTheme();
   const { width, handleLayout } = useLayoutSize();
   const height = useScreenSize().isShort ? 160 : 200;
@@ -37,10 +41,9 @@ export function BarChart({ label, bars, referenceValue, selectedIndex, onSelect 
         width,
         height,
         referenceValue,
-        formatX: formatInteger,
-        formatY: formatAxisPercent,
+        formatValue,
       }),
-    [bars, width, height, referenceValue],
+    [bars, width, height, referenceValue, formatValue],
   );
   const gesture = useScrubGesture((x) => onSelect(layout.getIndexAt(x)));
   const { left, right, referenceY } = layout;

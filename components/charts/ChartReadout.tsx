@@ -1,5 +1,3 @@
-import { SPACING } from "@/theme";
-
 import { Card } from "../Card";
 import { Column, Row } from "../Flex";
 import { IconButton } from "../IconButton";
@@ -12,9 +10,9 @@ interface ChartReadoutProps {
   itemName: string;
   title: string;
   details: readonly string[];
-  index: number;
-  itemCount: number;
-  onSelect: (index: number) => void;
+  isFirst: boolean;
+  isLast: boolean;
+  onStep: (direction: -1 | 1) => void;
 }
 
 /** States a chart's selection as text, between buttons that step through the chart. */
@@ -22,26 +20,26 @@ export function ChartReadout({
   itemName,
   title,
   details,
-  index,
-  itemCount,
-  onSelect,
+  isFirst,
+  isLast,
+  onStep,
 }: ChartReadoutProps) {
   useAnnouncement(title);
   return (
-    <Card style={{ padding: SPACING.sm }}>
+    <Card padding="sm">
       <Row>
         <IconButton
           icon="chevron-back"
           label={`Previous ${itemName}`}
-          disabled={index <= 0}
-          onPress={() => onSelect(index - 1)}
+          disabled={isFirst}
+          onPress={() => onStep(-1)}
         />
         <Column fill accessible aria-live="polite">
           <Text variant="bodyStrong" align="center">
             {title}
           </Text>
-          {details.map((detail, detailIndex) => (
-            <Caption key={detailIndex} align="center">
+          {details.map((detail, index) => (
+            <Caption key={index} align="center">
               {detail}
             </Caption>
           ))}
@@ -49,8 +47,8 @@ export function ChartReadout({
         <IconButton
           icon="chevron-forward"
           label={`Next ${itemName}`}
-          disabled={index >= itemCount - 1}
-          onPress={() => onSelect(index + 1)}
+          disabled={isLast}
+          onPress={() => onStep(1)}
         />
       </Row>
     </Card>

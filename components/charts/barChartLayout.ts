@@ -1,6 +1,8 @@
 import { max, ticks } from "d3-array";
 import { scaleLinear } from "d3-scale";
 
+import { formatInteger } from "@/core/format";
+
 import { createCirclePath } from "../dice/dieGeometry";
 
 export interface Bar {
@@ -23,8 +25,7 @@ interface LayoutOptions {
   width: number;
   height: number;
   referenceValue: number | undefined;
-  formatX: (x: number) => string;
-  formatY: (value: number) => string;
+  formatValue: (value: number) => string;
 }
 
 function createBarPath(left: number, top: number, width: number, bottom: number): string {
@@ -42,8 +43,7 @@ export function layOutBarChart({
   width,
   height,
   referenceValue,
-  formatX,
-  formatY,
+  formatValue,
 }: LayoutOptions) {
   const bottom = height - MARGIN.bottom;
   const maxValue = max(bars, (bar) => Math.max(bar.value, bar.markerValue ?? 0)) ?? 0;
@@ -53,7 +53,7 @@ export function layOutBarChart({
   );
   const yTicks = scaleY
     .ticks(Y_TICK_COUNT)
-    .map((value) => ({ y: scaleY(value), label: formatY(value) }));
+    .map((value) => ({ y: scaleY(value), label: formatValue(value) }));
 
   const left = ((max(yTicks, (tick) => tick.label.length) ?? 0) + 1.5) * AXIS_CHARACTER_WIDTH;
   const right = width - MARGIN.right;
@@ -64,7 +64,7 @@ export function layOutBarChart({
   const firstX = bars[0]?.x ?? 0;
   const lastX = bars.at(-1)?.x ?? 0;
   const scaleX = scaleLinear([firstX, lastX], [getCenterX(0), getCenterX(bars.length - 1)]);
-  const labelWidth = (formatX(lastX).length + 1.5) * AXIS_CHARACTER_WIDTH;
+  const labelWidth = (formatInteger(lastX).length + 1.5) * AXIS_CHARACTER_WIDTH;
   const xValues =
     step >= labelWidth
       ? bars.map((bar) => bar.x)
@@ -72,8 +72,8 @@ export function layOutBarChart({
           Number.isInteger,
         );
   const xTicks = xValues.map((x) => ({
-    x: Math.min(scaleX(x), width - (formatX(x).length * AXIS_CHARACTER_WIDTH) / 2),
-    label: formatX(x),
+    x: Math.min(scaleX(x), width - (formatInteger(x).length * AXIS_CHARACTER_WIDTH) / 2),
+    label: formatInteger(x),
   }));
 
   const createSeriesPath = (getValue: (bar: Bar) => number) =>

@@ -30,7 +30,6 @@ const INITIAL_RUN: SimulationRun = { status: "running", progress: { trialCount: 
 export function createSimulationStore(
   { scheduler, fillRandomBytes, clock }: Pick<Services, "scheduler" | "fillRandomBytes" | "clock">,
   query: SimulationQuery,
-  onResult: (result: SimulationResult) => void,
 ): SimulationStore {
   let cancelTask: (() => void) | undefined;
 
@@ -47,10 +46,7 @@ export function createSimulationStore(
           lastReportTime = clock.getTime();
           set({ run: { status: "running", progress } });
         },
-        onComplete(result) {
-          set({ run: { status: "done", result } });
-          onResult(result);
-        },
+        onComplete: (result) => set({ run: { status: "done", result } }),
       });
     },
 

@@ -1,96 +1,83 @@
-import { maxIndex, range, sum } from "d3-array";
-import { useCallback, useState } from "react";
+import { useState } from "react";
 import { useStore } from "zustand";
 
-import {
-  Caption,
-  Card,
-  Column,
-  Label,
-  ProgressBar,
-  Row,
-  ScreenScrollView,
-  Text,
-} from "@/components";
-import { BarChart, ChartReadout } from "@/components/charts";
-import { testTotal } from "@/core/conditions";
-import { countOdds, countTotals } from "@/core/counting";
-import { countOutcomes } from "@/core/dice";
-import { divideCounts } from "@/core/odds";
-import { formatFraction, formatPercent } from "@/core/oddsFormat";
+import { LoadingCard, ScreenScrollView, SegmentedControl } from "@/components";
 import type { SimEvent } from "@/domain/events";
-import { useTask } from "@/services";
 
+import { useExactCount } from "../hooks/useExactCount";
+import { useRecordResult } from "../hooks/useRecordResult";
 import { useSimulationStore } from "../hooks/useSimulationStore";
-import { describeEstimate, formatUncertainPercent } from "../logic/estimateText";
+import { useTotalsData } from "../hooks/useTotalsData";
+import { useTotalsSelection } from "../hooks/useTotalsSelection";
+import { FirstSuccessView } from "./firstSuccess/FirstSuccessView";
+import { GridView } from "./grid/GridView";
+import { OutcomesView } from "./outcomes/OutcomesView";
+import { SummaryCard } from "./summary/SummaryCard";
+import { TotalsView } from "./totals/TotalsView";
 
-const MAX_BAR_COUNT = 60;
+const VIEW_OPTIONS = [
+  { value: "totals", label: "Totals" },
+  { value: "grid", label: "Grid" },
+  { value: "outcomes", label: "Outcomes" },
+  { value: "firstSuccess", label: "First success" },
+] as const;
 
-export function EventResults({ event, isFocused }: { event: SimEvent; isFocused: boolean }) {
+interface EventResultsProps {
+  event: SimEvent;
+  isFocused: boolean;
+  onOpenWhatIf: () => void;
+}
+
+/** Runs `event` and shows its results. Each save of the event starts a new run. */
+export function EventResults(props: EventResultsProps) {
+  return <EventRun key={`${props.event.id} ${props.event.updatedAt}`} {...props} />;
+}
+
+function EventRun({ event, isFocused, onOpenWhatIf }: EventResultsProps) {
   const { pool, condition } = event;
-  const run = useStore(useSimulationStore(event, isFocused), (state) => state.run);
-  const odds = useTask(useCallback(() => countOdds({ pool, condition }), [pool, condition]));
-  const totals = useTask(useCallback(() => countTotals(pool), [pool]));
-  const [selection, setSelection] = useState<number | null>(null);
-  if (odds.status !== "done" || !odds.result || totals.status !== "done") return null;
+  const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]["value"]>("totals");
+  const { exactCount, requestCount } = useExactCount(event);
+  const simulationStore = useSimulationStore(event, isFocused);
+  const simulation = useStore(simulationStore, ({ run }) =>
+    run.status === "done" ? run.result : undefined,
+  );
+  const totalsData = useTotalsData(event, exactCount.status === "counted", simulation);
+  const totalsSelection = useTotalsSelection(event);
+  useRecordResult(event, simulation, exactCount.odds);
 
-  const { minTotal, counts } = totals.result;
-  const outcomes = countOutcomes(pool);
-  const binSize = Math.ceil(counts.length / MAX_BAR_COUNT);
-  const bars = range(0, counts.length, binSize).map((start) => {
-    const chances = counts
-      .slice(start, start + binSize)
-      .map((count) => divideCounts(count, outcomes));
-    const x = minTotal + start;
-    return {
-      x,
-      value: sum(chances),
-      accentValue: sum(chances.filter((_, index) => testTotal(condition, x + index))),
-    };
-  });
-  const selectedIndex = selection ?? maxIndex(bars, (bar) => bar.value);
-  const selectedBar = bars[selectedIndex];
-  const estimate = run.status === "done" ? describeEstimate(run.result) : null;
+  function renderView() {
+    if (!totalsData) return <LoadingCard />;
+    const { outcomeCounts } = totalsData;
+    switch (view) {
+      case "totals":
+        return <TotalsView pool={pool} data={totalsData} selection={totalsSelection} />;
+      case "grid":
+        return <GridView pool={pool} condition={condition} outcomeCounts={outcomeCounts} />;
+      case "outcomes":
+        return (
+          <OutcomesView
+            pool={pool}
+            condition={condition}
+            outcomeCounts={outcomeCounts}
+            selectedTotals={totalsSelection.selectedBin}
+          />
+        );
+      case "firstSuccess":
+        return <FirstSuccessView exactOdds={exactCount.odds} simulation={simulation} />;
+    }
+  }
 
   return (
     <ScreenScrollView>
-      <Card gap="sm">
-        <Row justify="space-between" align="flex-start">
-          <Column testID="exact-summary">
-            <Label color="accent">Exact</Label>
-            <Text variant="figureLarge" color="accent">
-              {formatPercent(odds.result)}
-            </Text>
-            <Caption>{formatFraction(odds.result)}</Caption>
-          </Column>
-          <Column testID="simulated-summary" fill align="flex-end">
-            <Label color="simulated">Simulated</Label>
-            <Text variant="figure">{estimate?.figure}</Text>
-            <Caption>{estimate?.detail}</Caption>
-          </Column>
-        </Row>
-        {run.status === "running" && (
-          <ProgressBar label="Simulation" fraction={run.progress.trialCount / event.trials} />
-        )}
-      </Card>
-      <Card>
-        <BarChart
-          label="Chart of totals"
-          bars={bars}
-          selectedIndex={selectedIndex}
-          onSelect={setSelection}
-        />
-      </Card>
-      {selectedBar && (
-        <ChartReadout
-          itemName="total"
-          title={`Total ${selectedBar.x} · ${formatUncertainPercent(selectedBar.value)}`}
-          details={[]}
-          index={selectedIndex}
-          itemCount={bars.length}
-          onSelect={setSelection}
-        />
-      )}
+      <SummaryCard
+        event={event}
+        exactCount={exactCount}
+        simulationStore={simulationStore}
+        onCountExactly={requestCount}
+        onOpenWhatIf={onOpenWhatIf}
+      />
+      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      {renderView()}
     </ScreenScrollView>
   );
 }

@@ -1,21 +1,14 @@
 import { useEffect, useState } from "react";
 
-import { createOdds } from "@/core/odds";
-import type { SimEvent } from "@/domain/events";
-import { useEvents } from "@/features/events";
+import type { SimulationQuery } from "@/core/simulation";
 import { useServices } from "@/services";
 
 import { createSimulationStore, type SimulationStore } from "../simulationStore";
 
-/** Simulates `event` from mount, and cancels a run in progress when the screen loses focus. */
-export function useSimulationStore(event: SimEvent, isFocused: boolean): SimulationStore {
+/** Simulates the first `query`, and cancels a run in progress when the screen loses focus. */
+export function useSimulationStore(query: SimulationQuery, isFocused: boolean): SimulationStore {
   const services = useServices();
-  const recordResult = useEvents((state) => state.recordResult);
-  const [store] = useState(() =>
-    createSimulationStore(services, event, ({ hitCount, trialCount }) =>
-      recordResult(event, { ...createOdds(hitCount, trialCount), isExact: false }),
-    ),
-  );
+  const [store] = useState(() => createSimulationStore(services, query));
 
   useEffect(() => {
     if (!isFocused) return;

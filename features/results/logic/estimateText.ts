@@ -1,23 +1,11 @@
 import { getConfidenceInterval } from "@/core/confidenceInterval";
 import { formatInteger } from "@/core/format";
-import { createOdds } from "@/core/odds";
-import { formatPercent } from "@/core/oddsFormat";
+import { createOdds, divideCounts, type Odds } from "@/core/odds";
+import { formatLogProbability, formatPercent } from "@/core/oddsFormat";
 import type { SimulationProgress } from "@/core/simulation";
 
-/** With no hits in n trials, 3/n is the upper end of the 95% interval ("rule of three"). */
-export const UNSEEN_HIT_BOUND = 3;
-
-const BOUND_RESOLUTION = 1e8;
-
-/** Formats a probability that was not counted, and so must not read as 0% or 100%. */
-export function formatUncertainPercent(probability: number): string {
-  const scaled = Math.round(probability * BOUND_RESOLUTION);
-  if (scaled <= 0) return `<${formatPercent(createOdds(1, BOUND_RESOLUTION))}`;
-  if (scaled >= BOUND_RESOLUTION) {
-    return `>${formatPercent(createOdds(BOUND_RESOLUTION - 1, BOUND_RESOLUTION))}`;
-  }
-  return formatPercent(createOdds(scaled, BOUND_RESOLUTION));
-}
+/** With no hits in n trials, 3/n is the upper end of the 95% interval (the rule of three). */
+const UNSEEN_HIT_BOUND = 3;
 
 /** Returns the simulated figure and the statement of its uncertainty. */
 export function describeEstimate(progress: SimulationProgress): { figure: string; detail: string } {
@@ -25,15 +13,30 @@ export function describeEstimate(progress: SimulationProgress): { figure: string
   const trials = `${formatInteger(trialCount)} trials`;
   if (hitCount === 0) {
     const bound = formatPercent(createOdds(UNSEEN_HIT_BOUND, trialCount));
-    return { figure: `<${bound}`, detail: `No hits in ${trials}: likely below ${bound}` };
+    return { figure: "No hits", detail: `No hits in ${trials}: likely below ${bound}` };
   }
   if (hitCount === trialCount) {
     const bound = formatPercent(createOdds(trialCount - UNSEEN_HIT_BOUND, trialCount));
-    return { figure: `>${bound}`, detail: `No misses in ${trials}: likely above ${bound}` };
+    return { figure: "No misses", detail: `No misses in ${trials}: likely above ${bound}` };
   }
   const { low, high } = getConfidenceInterval(progress);
+  const [lowText, highText] = [low, high].map(Math.log10).map(formatLogProbability);
   return {
     figure: formatPercent(createOdds(hitCount, trialCount)),
-    detail: `95%: ${formatUncertainPercent(low)} – ${formatUncertainPercent(high)}`,
+    detail: `95%: ${lowText} – ${highText}`,
   };
+}
+
+/** Returns the bound on the expected attempts after no hits, rounded down to two digits. */
+export function describeUnseenAttempts(trialCount: number): string {
+  const bound = Math.floor(trialCount / UNSEEN_HIT_BOUND);
+  const unit = 10 ** (String(bound).length - 2);
+  return `likely over ${formatInteger(bound - (bound % unit))}`;
+}
+
+/** Returns whether a run has an interval, and the exact value lies outside it. */
+export function missesExactValue(result: SimulationProgress, exactOdds: Odds): boolean {
+  const { low, high } = getConfidenceInterval(result);
+  const probability = divideCounts(exactOdds.favourable, exactOdds.outcomes);
+  return low < high && (probability < low || probability > high);
 }
