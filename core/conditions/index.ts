@@ -1,4 +1,6 @@
+export * from "./automaton";
 export * from "./condition";
 export * from "./kinds";
+export { createRollTally } from "./rollTally";
 export * from "./rollTest";
-export type { ConditionField } from "./types";
+export type { ConditionField, FaceAutomaton, RemainingDice } from "./types";

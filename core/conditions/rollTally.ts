@@ -1,19 +1,14 @@
 export const MAX_FACE = 100;
 
-/** One roll without the order of its dice. It is reused between rolls to avoid allocations. */
-export class RollTally {
-  /** Indexed by face. */
-  readonly faceCounts = new Uint8Array(MAX_FACE + 1);
-  faces: readonly number[] = [];
-  total = 0;
+/** One roll in the form that tests read. It is overwritten for each roll, to avoid allocations. */
+export interface RollTally {
+  /** The value of each die, in any order. */
+  faces: readonly number[];
+  /** The number of dice that show each face, indexed by face. */
+  readonly faceCounts: Uint8Array;
+  total: number;
+}
 
-  setFaces(faces: readonly number[]): void {
-    this.faceCounts.fill(0);
-    this.faces = faces;
-    this.total = 0;
-    for (const face of faces) {
-      this.faceCounts[face] = (this.faceCounts[face] ?? 0) + 1;
-      this.total += face;
-    }
-  }
+export function createRollTally(faces: readonly number[] = []): RollTally {
+  return { faces, faceCounts: new Uint8Array(MAX_FACE + 1), total: 0 };
 }

@@ -1,4 +1,5 @@
-import { countDice, getMaxTotal, type Pool } from "../dice";
+import { sum } from "d3-array";
+
 import type { Task } from "../scheduler";
 
 /** `counts[index]` is the number of outcomes whose total is `minTotal + index`. */
@@ -13,15 +14,17 @@ const TOTALS_PER_YIELD = 64;
  * Convolves the dice of `pool` with a linear recurrence. With N dice, n_s of them with s sides,
  * and a_k outcomes of total N + k:  k·a_k = N·Σ_{j<k} a_j − Σ_s n_s·s·Σ_{m≥1} a_{k−m·s}.
  */
-export function* countTotals(pool: Pool): Task<TotalCounts> {
-  const minTotal = countDice(pool);
-  const lastIndex = getMaxTotal(pool) - minTotal;
+export function* countTotals(pool: readonly { sides: number; count: number }[]): Task<TotalCounts> {
+  const minTotal = sum(pool, ({ count }) => count);
+  const lastIndex = sum(pool, ({ sides, count }) => (sides - 1) * count);
   const dieCount = BigInt(minTotal);
-  const terms = pool.map(({ sides, count }) => ({
-    sides,
-    weight: BigInt(sides * count),
-    sumsByResidue: new Array<bigint>(sides).fill(0n),
-  }));
+  const terms = pool
+    .filter(({ count }) => count > 0)
+    .map(({ sides, count }) => ({
+      sides,
+      weight: BigInt(sides * count),
+      sumsByResidue: new Array<bigint>(sides).fill(0n),
+    }));
   const counts = new Array<bigint>(lastIndex + 1).fill(0n);
   let prefixSum = 0n;
 

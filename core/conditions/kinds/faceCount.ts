@@ -1,24 +1,44 @@
 import { formatQuantity } from "../../format";
 import type { IntegerRange } from "../../integerRange";
-import { MAX_FACE } from "../rollTally";
+import { MAX_FACE, type RollTally } from "../rollTally";
 import type { ConditionKindDefinition } from "../types";
+import { getRangeVerdict } from "../verdict";
 import { createCountField, createFaceField } from "./fields";
 
-/** Holds when the number of dice with a face in `faces` is in `dieCounts`. */
-interface FaceCountRanges {
-  readonly dieCounts: IntegerRange;
-  readonly faces: IntegerRange;
+function countDiceInRange({ faces, faceCounts }: RollTally, { min, max }: IntegerRange): number {
+  if (min === max) return faceCounts[min] ?? 0;
+  let matchCount = 0;
+  for (let index = 0; index < faces.length; index++) {
+    const face = faces[index] ?? 0;
+    if (face >= min && face <= max) matchCount++;
+  }
+  return matchCount;
 }
 
+/** Defines a rule that holds when the number of dice in `faceRange` is in `countRange`. */
 function defineFaceCountRule(
-  getRanges: (...values: number[]) => FaceCountRanges,
-): Pick<ConditionKindDefinition, "createTest"> {
+  getRanges: (...values: number[]) => { countRange: IntegerRange; faceRange: IntegerRange },
+): Pick<ConditionKindDefinition, "createTest" | "createAutomaton"> {
   return {
     createTest(values) {
-      const { dieCounts, faces } = getRanges(...values);
+      const { countRange, faceRange } = getRanges(...values);
       return (tally) => {
-        const count = tally.faces.filter((face) => face >= faces.min && face <= faces.max).length;
-        return count >= dieCounts.min && count <= dieCounts.max;
+        const matchCount = countDiceInRange(tally, faceRange);
+        return matchCount >= countRange.min && matchCount <= countRange.max;
+      };
+    },
+    createAutomaton(values) {
+      const { countRange, faceRange } = getRanges(...values);
+      return {
+        initialState: 0,
+        holdsForLargeCounts: countRange.max === Infinity,
+        isBoundary: (face) => face === faceRange.min || face === faceRange.max + 1,
+        readFace(previousMatchCount, face, count, { dieCount, maxFace }) {
+          const isMatch = face >= faceRange.min && face <= faceRange.max;
+          const matchCount = previousMatchCount + (isMatch ? count : 0);
+          const maxMatchCount = matchCount + (maxFace >= faceRange.min ? dieCount : 0);
+          return getRangeVerdict(matchCount, maxMatchCount, countRange) ?? matchCount;
+        },
       };
     },
   };
@@ -45,8 +65,8 @@ export const atLeastKFace: ConditionKindDefinition = {
   describeClause: ([dieCount = 0, face], isNegated) =>
     `${describeMinDieCount(dieCount, isNegated)} ${face} or more`,
   ...defineFaceCountRule((dieCount, face) => ({
-    dieCounts: { min: dieCount, max: Infinity },
-    faces: { min: face, max: MAX_FACE },
+    countRange: { min: dieCount, max: Infinity },
+    faceRange: { min: face, max: MAX_FACE },
   })),
 };
 
@@ -59,8 +79,8 @@ export const exactlyKFace: ConditionKindDefinition = {
       ? `${describeMinDieCount(1, !isNegated)} ${face} or more`
       : `${isNegated ? "not " : ""}exactly ${describeDiceShowing(dieCount)} ${face} or more`,
   ...defineFaceCountRule((dieCount, face) => ({
-    dieCounts: { min: dieCount, max: dieCount },
-    faces: { min: face, max: MAX_FACE },
+    countRange: { min: dieCount, max: dieCount },
+    faceRange: { min: face, max: MAX_FACE },
   })),
 };
 
@@ -71,8 +91,8 @@ export const atLeastKEqual: ConditionKindDefinition = {
   describeClause: ([dieCount = 0, face = 0], isNegated) =>
     `${describeMinDieCount(dieCount, isNegated)} ${describeFace(face)}`,
   ...defineFaceCountRule((dieCount, face) => ({
-    dieCounts: { min: dieCount, max: Infinity },
-    faces: { min: face, max: face },
+    countRange: { min: dieCount, max: Infinity },
+    faceRange: { min: face, max: face },
   })),
 };
 
@@ -83,7 +103,7 @@ export const containsFace: ConditionKindDefinition = {
   describeClause: ([face = 0], isNegated) =>
     `${isNegated ? "no" : "any"} die shows ${describeFace(face)}`,
   ...defineFaceCountRule((face) => ({
-    dieCounts: { min: 1, max: Infinity },
-    faces: { min: face, max: face },
+    countRange: { min: 1, max: Infinity },
+    faceRange: { min: face, max: face },
   })),
 };

@@ -1,21 +1,32 @@
 import { formatInteger } from "../../format";
 import type { IntegerRange } from "../../integerRange";
 import type { ConditionKindDefinition } from "../types";
+import { getRangeVerdict } from "../verdict";
 import { createTotalField } from "./fields";
-
-type Rule = Pick<ConditionKindDefinition, "describeClause" | "dependsOnTotalOnly" | "createTest">;
 
 function defineTotalRule(
   comparison: string,
   getRange: (...values: number[]) => IntegerRange,
-): Rule {
+): Omit<ConditionKindDefinition, "title" | "example" | "fields"> {
   return {
     describeClause: (values, isNegated) =>
       `total is ${isNegated ? "not " : ""}${comparison} ${values.map(formatInteger).join(" and ")}`,
-    dependsOnTotalOnly: true,
+    getTotalRange: (values) => getRange(...values),
     createTest(values) {
       const { min, max } = getRange(...values);
       return ({ total }) => total >= min && total <= max;
+    },
+    createAutomaton(values) {
+      const range = getRange(...values);
+      return {
+        initialState: 0,
+        holdsForLargeCounts: range.max === Infinity,
+        isBoundary: () => true,
+        readFace(previousTotal, face, count, { minTotal, maxTotal }) {
+          const total = previousTotal + face * count;
+          return getRangeVerdict(total + minTotal, total + maxTotal, range) ?? total;
+        },
+      };
     },
   };
 }

@@ -1,0 +1,2 @@
+export { simulateEvent } from "./simulateEvent";
+export type { SimulationProgress, SimulationQuery, SimulationResult } from "./types";
