@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 
-import { Header, IconButton, Screen } from "@/components";
-import { BoardTable, useBoards } from "@/features/boards";
+import { IconButton, Screen } from "@/components";
+import { BoardOverview, BoardTable, useBoards } from "@/features/boards";
 
 import { NotFoundScreen } from "./NotFoundScreen";
 import type { RollScreenProps } from "./routes";
@@ -15,14 +15,23 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
   if (!board) return <NotFoundScreen subject="board" onBack={navigation.goBack} />;
   return (
     <Screen>
-      <Header overline="Board" title={board.name} onBack={navigation.goBack}>
+      <BoardOverview
+        board={board}
+        onBack={navigation.goBack}
+        onSwitchBoard={(selectedId) => navigation.setParams({ boardId: selectedId })}
+      >
         <IconButton
           icon="radio-outline"
           label="Share live"
           onPress={() => navigation.navigate("Live", { boardId })}
         />
-      </Header>
-      <BoardTable board={board} />
+        <IconButton
+          icon="time-outline"
+          label="History"
+          onPress={() => navigation.navigate("History", { boardId })}
+        />
+      </BoardOverview>
+      <BoardTable key={boardId} board={board} />
     </Screen>
   );
 }

@@ -26,3 +26,9 @@ export function findNextDie(dice: readonly Die[]): Die | undefined {
   const unfrozenDice = dice.filter((die) => !die.isFrozen);
   return unfrozenDice.find((die) => !die.isRolledInRound) ?? unfrozenDice[0];
 }
+
+/** Returns the type that all of `dice` have, if there is one. */
+export function getCommonSides(dice: readonly Die[]): DieSides | undefined {
+  const sides = dice[0]?.sides;
+  return dice.every((die) => die.sides === sides) ? sides : undefined;
+}

@@ -7,3 +7,4 @@ export { ADD_COUNT_RANGE } from "./editCommands";
 export * from "./history";
 export * from "./rollRecord";
 export * from "./snapshot";
+export * from "./tally";

@@ -1,6 +1,6 @@
 import type { DieSides } from "@/core/dice";
 
-import type { Die } from "./die";
+import { getCommonSides, type Die } from "./die";
 
 export const ACTION_KINDS = [
   "create",
@@ -40,7 +40,5 @@ export function createAction(
   kind: SnapshotAction["kind"],
   affectedDice: readonly Die[],
 ): SnapshotAction {
-  const sides = affectedDice[0]?.sides;
-  const isSingleType = affectedDice.every((die) => die.sides === sides);
-  return { kind, dieCount: affectedDice.length, sides: isSingleType ? sides : undefined };
+  return { kind, dieCount: affectedDice.length, sides: getCommonSides(affectedDice) };
 }

@@ -31,6 +31,7 @@ export interface BoardsState {
   loadBoards(): Promise<void>;
   /** Returns the id of the new board. */
   addBoard(name: string, dice?: readonly Die[]): string;
+  renameBoard(boardId: string, name: string): void;
   deleteBoard(boardId: string): void;
   markBoardOpened(boardId: string): void;
   pinEvent(boardId: string, eventId: string | null): void;
@@ -77,6 +78,9 @@ export function createBoardsStore({
         putBoard(board);
         return board.id;
       },
+
+      renameBoard: (boardId, name) =>
+        updateBoard(boardId, (board) => ({ ...board, name: name.trim() })),
 
       deleteBoard(boardId) {
         // The log goes first, so that an interrupted deletion leaves no pages without a board.

@@ -1,9 +1,11 @@
 export { createBoardsStore, type BoardsStore } from "./boardsStore";
-export { BoardList } from "./components/BoardList";
-export { BoardTable } from "./components/BoardTable";
-export { CreateBoardButton } from "./components/CreateBoardButton";
-export { DiceTray } from "./components/DiceTray";
-export { RollDock } from "./components/RollDock";
-export { TotalCard } from "./components/TotalCard";
+export { BoardHistory } from "./components/history/BoardHistory";
+export { BoardList } from "./components/list/BoardList";
+export { CreateBoardButton } from "./components/list/CreateBoardButton";
+export { BoardOverview } from "./components/overview/BoardOverview";
+export { TotalCard } from "./components/overview/TotalCard";
+export { BoardTable } from "./components/table/BoardTable";
+export { RollDock } from "./components/table/RollDock";
+export { DiceTray } from "./components/tray/DiceTray";
 export { useBoardCommand, useShowRefusal } from "./hooks/useBoardCommand";
 export { BoardsStoreContext, useBoards, useCurrentBoard } from "./hooks/useBoards";

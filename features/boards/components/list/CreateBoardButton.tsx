@@ -3,7 +3,7 @@ import { useState } from "react";
 import { PrimaryButton } from "@/components";
 
 import { BoardNameSheet } from "./BoardNameSheet";
-import { useBoards } from "../hooks/useBoards";
+import { useBoards } from "../../hooks/useBoards";
 
 export function CreateBoardButton({ onCreated }: { onCreated: (boardId: string) => void }) {
   const addBoard = useBoards((state) => state.addBoard);

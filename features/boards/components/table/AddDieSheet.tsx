@@ -20,15 +20,17 @@ export function AddDieSheet({ dieCount, onAdd, onClose }: AddDieSheetProps) {
       overline={`${dieCount} of ${MAX_DIE_COUNT} on this board`}
       onClose={onClose}
     >
-      <AddDieForm onAdd={onAdd} />
+      <AddDieForm dieCount={dieCount} onAdd={onAdd} />
     </Sheet>
   );
 }
 
-function AddDieForm({ onAdd }: Pick<AddDieSheetProps, "onAdd">) {
+function AddDieForm({ dieCount, onAdd }: Omit<AddDieSheetProps, "onClose">) {
   const [sides, setSides] = useState<DieSides>(6);
   const [countText, setCountText] = useState("1");
   const count = parseIntegerInRange(countText, ADD_COUNT_RANGE);
+  const freeCount = MAX_DIE_COUNT - dieCount;
+  const limitCaption = freeCount === 0 ? "This board is full" : `Room for only ${freeCount} more`;
   return (
     <>
       <DieTypeGrid selectedSides={sides} onPress={setSides} />
@@ -49,6 +51,7 @@ function AddDieForm({ onAdd }: Pick<AddDieSheetProps, "onAdd">) {
       ) : (
         <PrimaryButton
           label={`Add ${formatPool([{ sides, count }])}`}
+          caption={count > freeCount ? limitCaption : undefined}
           onPress={() => onAdd(sides, count)}
         />
       )}

@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { useLayoutSize } from "@/components";
+import { SPACING } from "@/theme";
+
+import { AddDieTile } from "./AddDieTile";
+import { DiceGrid } from "./DiceGrid";
+import type { DiceTrayProps } from "./types";
+import { getTrayLayout } from "../../logic/trayLayout";
+
+/** Fills its parent with dice that are as large as fit, and scrolls once they are at their smallest. */
+export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
+  const estimatedWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const { width, height, handleLayout } = useLayoutSize();
+  const [scrollOffset, setScrollOffset] = useState(0);
+  const cellCount = gridProps.dice.length + (onAddDie ? 1 : 0);
+  const layout = getTrayLayout(cellCount, width || estimatedWidth, height);
+  const { columnCount, cellWidth, cellHeight } = layout;
+  const visibleIndexes = {
+    min: Math.floor(scrollOffset / cellHeight) * columnCount,
+    max: (Math.ceil((scrollOffset + height) / cellHeight) + 1) * columnCount - 1,
+  };
+  const contentStyle = {
+    width: columnCount * cellWidth,
+    height: Math.ceil(cellCount / columnCount) * cellHeight,
+    // The dice change size once the tray is measured.
+    opacity: width === 0 ? 0 : 1,
+  };
+
+  return (
+    <ScrollView
+      testID="dice-tray"
+      style={styles.tray}
+      contentContainerStyle={styles.content}
+      alwaysBounceVertical={false}
+      scrollEventThrottle={50}
+      onLayout={handleLayout}
+      // Rounded down to a row, so that scrolling renders once per row.
+      onScroll={({ nativeEvent }) =>
+        setScrollOffset(Math.floor(nativeEvent.contentOffset.y / cellHeight) * cellHeight)
+      }
+    >
+      <View style={contentStyle}>
+        <DiceGrid {...gridProps} layout={layout} visibleIndexes={visibleIndexes} />
+        {onAddDie && <AddDieTile layout={layout} cellIndex={cellCount - 1} onPress={onAddDie} />}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: { flex: 1 },
+  content: { alignItems: "center" },
+});

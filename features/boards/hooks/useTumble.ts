@@ -1,0 +1,43 @@
+import { useLayoutEffect, useState } from "react";
+import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+
+import { useTheme } from "@/theme";
+
+/**
+ * Tumbles the cells at `thrownIndexes` whenever `throwKey` changes, all from one animated value.
+ * Returns a function that gives the animated style of a cell.
+ */
+export function useTumble(throwKey: unknown, thrownIndexes: readonly number[]) {
+  const { motion } = useTheme();
+  const progress = useSharedValue(1);
+  const [tumble, setTumble] = useState({
+    throwKey,
+    durationMs: 0,
+    indexes: new Set<number>(),
+    previousIndexes: new Set<number>(),
+  });
+  if (tumble.throwKey !== throwKey) {
+    const indexes = new Set(thrownIndexes);
+    setTumble({ throwKey, durationMs: motion.slowMs, indexes, previousIndexes: tumble.indexes });
+  }
+
+  useLayoutEffect(() => {
+    if (tumble.durationMs === 0) return;
+    progress.set(0);
+    progress.set(withTiming(1, { duration: tumble.durationMs, easing: Easing.out(Easing.cubic) }));
+  }, [tumble, progress]);
+
+  const tumblingStyle = useAnimatedStyle(() => ({
+    transform: [
+      { rotate: `${(progress.get() - 1) * 300}deg` },
+      { scale: 0.6 + 0.4 * progress.get() },
+    ],
+  }));
+  // A view keeps the last frame of a detached animated style, so an interrupted tumble is reset.
+  const restingStyle = useAnimatedStyle(() => ({ transform: [{ rotate: "0deg" }, { scale: 1 }] }));
+
+  return (cellIndex: number) => {
+    if (tumble.indexes.has(cellIndex)) return tumblingStyle;
+    return tumble.previousIndexes.has(cellIndex) ? restingStyle : undefined;
+  };
+}
