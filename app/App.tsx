@@ -9,6 +9,7 @@ import { SettingsThemeProvider } from "@/features/settings";
 import type { PlatformServices } from "@/services";
 import { TEXT_FONTS } from "@/theme";
 
+import { ErrorBoundary } from "./ErrorBoundary";
 import { FailureScreen } from "./FailureScreen";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { RuntimeProviders } from "./RuntimeProviders";
@@ -32,7 +33,9 @@ export function App({ services }: { services: PlatformServices }) {
             <ToastProvider>
               <SheetProvider>
                 {status === "ready" ? (
-                  <RootNavigator />
+                  <ErrorBoundary>
+                    {(hasRecovered) => <RootNavigator shouldStartAtHome={hasRecovered} />}
+                  </ErrorBoundary>
                 ) : (
                   <FailureScreen
                     title="Storage could not be opened"

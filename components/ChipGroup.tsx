@@ -6,6 +6,7 @@ import { Row } from "./Flex";
 export interface Option<Value> {
   readonly value: Value;
   readonly label: string;
+  readonly isDisabled?: boolean;
 }
 
 export interface OptionGroupProps<Value> {
@@ -40,6 +41,7 @@ export function ChipGroup<Value>({
           key={option.label}
           label={option.label}
           isSelected={option.value === value}
+          disabled={option.isDisabled}
           onPress={() => onChange(option.value)}
         />
       ))}

@@ -21,6 +21,7 @@ export function SegmentedControl<Value>({
           key={option.label}
           label={option.label}
           isSelected={option.value === value}
+          disabled={option.isDisabled}
           onPress={() => onChange(option.value)}
           style={[styles.segment, { flexBasis }]}
         />

@@ -1,10 +1,13 @@
-import { EmptyState, Header, Screen } from "@/components";
+import { useIsFocused } from "@react-navigation/native";
+
+import { Header, Screen } from "@/components";
+import { StatsOverview } from "@/features/stats";
 
 export function StatsScreen() {
   return (
     <Screen>
       <Header overline="Pipwright" title="Stats" />
-      <EmptyState title="Roll to see stats" message="Totals and faces are counted as you play." />
+      <StatsOverview isFocused={useIsFocused()} />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import {
   type LinkingOptions,
 } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { ROLL_STACK_PATHS } from "@/screens/rollRoutes";
@@ -38,15 +40,27 @@ const DOCUMENT_TITLE: DocumentTitleOptions = {
   formatter: (options, route) => `${options?.title ?? route?.name} · Pipwright`,
 };
 
-export function RootNavigator() {
+const HOME_STATE = { routes: [{ name: "Roll" }] };
+
+/** With `shouldStartAtHome`, a browser's URL does not choose the first screen. */
+export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolean }) {
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
     ...baseTheme,
     colors: { ...baseTheme.colors, background: colors.backgroundBottom },
   };
+
+  // The root view shows during rotation and behind a moving keyboard.
+  useEffect(() => void setBackgroundColorAsync(colors.backgroundBottom), [colors]);
+
   return (
-    <NavigationContainer theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      theme={theme}
+      initialState={shouldStartAtHome ? HOME_STATE : undefined}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <StatusBar style={isDark ? "light" : "dark"} />
       <Tabs.Navigator
         initialRouteName="Roll"

@@ -1,0 +1,2 @@
+export * from "./frequencySummary";
+export * from "./rollTally";

@@ -1,0 +1,50 @@
+import { useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+
+import { Caption, EmptyState, LoadingCard, SegmentedControl } from "@/components";
+import { formatQuantity } from "@/core/format";
+import { findCurrentBoard } from "@/domain/boards";
+import { useBoards } from "@/features/boards";
+
+import { TallyCharts } from "./TallyCharts";
+import { useRollTally } from "../hooks/useRollTally";
+
+export function StatsOverview({ isFocused }: { isFocused: boolean }) {
+  // The id and name alone, so that a roll does not render this tab again.
+  const currentBoard = useBoards(
+    useShallow(({ boards }) => {
+      const board = findCurrentBoard(Object.values(boards));
+      return board && { id: board.id, name: board.name };
+    }),
+  );
+  const [preferredScope, setPreferredScope] = useState<"board" | "all">("board");
+  const scopedBoard = preferredScope === "board" ? currentBoard : undefined;
+  const boardIds = useBoards(
+    useShallow(({ boards }) => (scopedBoard ? [scopedBoard.id] : Object.keys(boards))),
+  );
+  const tally = useRollTally(boardIds, isFocused);
+
+  return (
+    <>
+      <SegmentedControl
+        label="Scope"
+        options={[
+          { value: "board", label: "This board", isDisabled: !currentBoard },
+          { value: "all", label: "All boards" },
+        ]}
+        value={scopedBoard ? "board" : "all"}
+        onChange={setPreferredScope}
+      />
+      <Caption align="center">
+        {currentBoard
+          ? (scopedBoard?.name ?? formatQuantity(boardIds.length, "board"))
+          : "Open a board to see its own stats"}
+      </Caption>
+      {!tally && <LoadingCard />}
+      {tally?.totals.size === 0 && (
+        <EmptyState title="Roll to see stats" message="Totals and faces are counted as you play." />
+      )}
+      {tally && tally.totals.size > 0 && <TallyCharts tally={tally} />}
+    </>
+  );
+}
