@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import { LoadingCard, ScreenScrollView, SegmentedControl } from "@/components";
 import type { SimEvent } from "@/domain/events";
 
-import { useExactCount } from "../hooks/useExactCount";
+import { useExactCount, type ExactCount } from "../hooks/useExactCount";
 import { useRecordResult } from "../hooks/useRecordResult";
 import { useSimulationStore } from "../hooks/useSimulationStore";
 import { useTotalsData } from "../hooks/useTotalsData";
@@ -29,14 +29,33 @@ interface EventResultsProps {
 }
 
 /** Runs `event` and shows its results. Each save of the event starts a new run. */
-export function EventResults(props: EventResultsProps) {
-  return <EventRun key={`${props.event.id} ${props.event.updatedAt}`} {...props} />;
+export function EventResults({ event, isFocused, onOpenWhatIf }: EventResultsProps) {
+  // Outlives a run, so that a value applied from What if keeps its exact figure.
+  const [isCountRequested, setIsCountRequested] = useState(false);
+  const exactCount = useExactCount(event, isCountRequested);
+  return (
+    <EventRun
+      key={`${event.id} ${event.updatedAt}`}
+      event={event}
+      isFocused={isFocused}
+      exactCount={exactCount}
+      onCountExactly={() => setIsCountRequested(true)}
+      onOpenWhatIf={() => {
+        setIsCountRequested(true);
+        onOpenWhatIf();
+      }}
+    />
+  );
 }
 
-function EventRun({ event, isFocused, onOpenWhatIf }: EventResultsProps) {
+interface EventRunProps extends EventResultsProps {
+  exactCount: ExactCount;
+  onCountExactly: () => void;
+}
+
+function EventRun({ event, isFocused, exactCount, onCountExactly, onOpenWhatIf }: EventRunProps) {
   const { pool, condition } = event;
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]["value"]>("totals");
-  const { exactCount, requestCount } = useExactCount(event);
   const simulationStore = useSimulationStore(event, isFocused);
   const simulation = useStore(simulationStore, ({ run }) =>
     run.status === "done" ? run.result : undefined,
@@ -73,7 +92,7 @@ function EventRun({ event, isFocused, onOpenWhatIf }: EventResultsProps) {
         event={event}
         exactCount={exactCount}
         simulationStore={simulationStore}
-        onCountExactly={requestCount}
+        onCountExactly={onCountExactly}
         onOpenWhatIf={onOpenWhatIf}
       />
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />

@@ -1,4 +1,4 @@
-import { useCallback, useState } from "react";
+import { useCallback } from "react";
 
 import { countOdds, isExactByDefault } from "@/core/counting";
 import type { Odds } from "@/core/odds";
@@ -10,20 +10,19 @@ export type ExactCount =
   | { readonly status: "simulatedOnly" | "counting" | "tooLarge"; readonly odds?: undefined }
   | { readonly status: "counted"; readonly odds: Odds };
 
-/** Counts the odds of `event`, or waits for `requestCount` if it has too many outcomes. */
-export function useExactCount({ pool, condition, lastResult }: SimEvent) {
+/** Counts the odds of `event`, or waits for `isRequested` if it has too many outcomes. */
+export function useExactCount(
+  { pool, condition, lastResult }: SimEvent,
+  isRequested: boolean,
+): ExactCount {
   const shouldAlwaysCount = useSettings((state) => state.settings.shouldAlwaysCountExactly);
-  const [isRequested, setIsRequested] = useState(false);
   const storedOdds = lastResult?.isExact ? lastResult : undefined;
   const shouldCount = isRequested || shouldAlwaysCount || isExactByDefault({ pool, condition });
   const createTask = useCallback(() => countOdds({ pool, condition }), [pool, condition]);
   const task = useTask(shouldCount && !storedOdds ? createTask : null);
 
   const odds = storedOdds ?? task.result;
-  const exactCount: ExactCount = odds
-    ? { status: "counted", odds }
-    : { status: STATUS_WITHOUT_ODDS[task.status] };
-  return { exactCount, requestCount: () => setIsRequested(true) };
+  return odds ? { status: "counted", odds } : { status: STATUS_WITHOUT_ODDS[task.status] };
 }
 
 const STATUS_WITHOUT_ODDS = {

@@ -34,9 +34,7 @@ export function CellReadout({
   const isInline = !useScreenSize().isNarrow && dice.length <= MAX_INLINE_DIE_COUNT;
   const isSingleOutcome = otherPool.length === 0;
   const outcomeChance = createOdds(1, countOutcomes(createPoolFromDice(dice)));
-  const title = isSingleOutcome
-    ? `This outcome · ${formatPercent(outcomeChance)}`
-    : formatPercent(odds);
+  const title = isSingleOutcome ? `Chance ${formatPercent(outcomeChance)}` : formatPercent(odds);
   const detail = isSingleOutcome
     ? describeWaysToRoll(outcomeCounts, getTotal(knownDice))
     : describeSuccessCount(odds);

@@ -21,7 +21,10 @@ export function WhatIfExplorer({ event, onApplied }: WhatIfExplorerProps) {
   );
   const [parameterIndex, setParameterIndex] = useState(0);
   const parameter = parameters[parameterIndex];
-  const options = parameters.map(({ label }, index) => ({ value: index, label }));
+  const options = parameters.map(({ label, currentValue }, index) => ({
+    value: index,
+    label: `${label}: ${currentValue}`,
+  }));
 
   return (
     <>
