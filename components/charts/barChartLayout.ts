@@ -19,6 +19,8 @@ const MARGIN = { top: 10, right: 8, bottom: 22 };
 const AXIS_CHARACTER_WIDTH = 7;
 const MAX_BAR_WIDTH = 40;
 const Y_TICK_COUNT = 3;
+/** Lets a bar just below a round value, such as 99.8%, have that value as its top tick. */
+const HEADROOM = 1.04;
 
 interface LayoutOptions {
   bars: readonly Bar[];
@@ -48,7 +50,7 @@ export function layOutBarChart({
   const bottom = height - MARGIN.bottom;
   const maxValue = max(bars, (bar) => Math.max(bar.value, bar.markerValue ?? 0)) ?? 0;
   const scaleY = scaleLinear(
-    [0, Math.max(maxValue, referenceValue ?? 0) || 1],
+    [0, Math.max(maxValue, referenceValue ?? 0) * HEADROOM || 1],
     [bottom, MARGIN.top],
   );
   const yTicks = scaleY

@@ -1,5 +1,5 @@
 import { range, rollup, sum } from "d3-array";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { listFavourableRolls, testRollNaively } from "@/test/support/bruteForce";
 import { createQueryArbitrary, parseQuery } from "@/test/support/countQueries";

@@ -1,5 +1,5 @@
 import { sum } from "d3-array";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { createBins } from "@/core/bins";
 import { countFavourableByTotal, countOdds, countTotals } from "@/core/counting";
