@@ -4,6 +4,11 @@ export type FillRandomBytes = (target: Uint8Array<ArrayBuffer>) => void;
 /** Number of distinct values of one 16-bit draw. */
 export const DRAW_RANGE = 0x10000;
 
+const TOTAL_BIT_COUNT = 15;
+
+/** Marks a rejected draw in a table for `addTableDraws`. */
+export const REJECTED_ENTRY = 1 << TOTAL_BIT_COUNT;
+
 /** Draws from this limit up are rejected: past the last multiple of `bound`, they would be biased. */
 export function getAcceptLimit(bound: number): number {
   return DRAW_RANGE - (DRAW_RANGE % bound);
@@ -38,26 +43,24 @@ export class RandomSource {
 
   /**
    * Adds `drawCount` random entries of `table` to each element of `totals`. The table has one entry
-   * per 16-bit draw, and 0 marks a rejected draw.
+   * per 16-bit draw. Totals must stay below `REJECTED_ENTRY`, and `drawCount` must fit the buffer.
    */
-  addTableDraws(totals: Uint16Array, table: Uint8Array, drawCount: number): void {
-    // Without a JIT, a call or a property access per draw would double the time of this loop.
+  addTableDraws(totals: Uint16Array, table: Uint16Array, drawCount: number): void {
     const { draws } = this;
-    const bufferLength = draws.length;
-    const totalCount = totals.length;
     let { nextIndex } = this;
-    for (let index = 0; index < totalCount; index++) {
+    for (let index = 0; index < totals.length; index++) {
       let total = totals[index] ?? 0;
-      for (let missingCount = drawCount; missingCount > 0;) {
-        if (nextIndex === bufferLength) {
+      let missingCount = drawCount;
+      while (missingCount > 0) {
+        if (nextIndex + missingCount > draws.length) {
           this.refillBuffer();
           nextIndex = 0;
         }
-        const entry = table[draws[nextIndex++] ?? 0];
-        if (entry) {
-          total += entry;
-          missingCount--;
-        }
+        // This loop has no branch: rejections add up in the high bits and are then drawn again.
+        const endIndex = nextIndex + missingCount;
+        for (; nextIndex < endIndex; nextIndex++) total += table[draws[nextIndex] ?? 0] ?? 0;
+        missingCount = total >> TOTAL_BIT_COUNT;
+        total -= missingCount << TOTAL_BIT_COUNT;
       }
       totals[index] = total;
     }

@@ -27,15 +27,15 @@ function joinAutomata(
   const pairIndexes = new Map<AutomatonState, Map<AutomatonState, number>>();
 
   function internPair(leftState: AutomatonState, rightState: AutomatonState): number {
-    let indexesByLeftState = pairIndexes.get(rightState);
-    if (indexesByLeftState === undefined) {
-      indexesByLeftState = new Map();
-      pairIndexes.set(rightState, indexesByLeftState);
+    let indexesByRightState = pairIndexes.get(leftState);
+    if (indexesByRightState === undefined) {
+      indexesByRightState = new Map();
+      pairIndexes.set(leftState, indexesByRightState);
     }
-    let index = indexesByLeftState.get(leftState);
+    let index = indexesByRightState.get(rightState);
     if (index === undefined) {
       index = pairs.push({ leftState, rightState }) - 1;
-      indexesByLeftState.set(leftState, index);
+      indexesByRightState.set(rightState, index);
     }
     return index;
   }
@@ -71,10 +71,11 @@ export function createConditionAutomaton(
   { operator, clauses }: Condition,
   dieCount: number,
 ): FaceAutomaton {
+  // Nested to the right, so that an inner join stores no pair for a roll that is already decided.
   return clauses
     .map(({ kind, values, isNegated }) => {
       const automaton = CONDITION_KINDS[kind].createAutomaton(values, dieCount);
       return isNegated ? negateAutomaton(automaton) : automaton;
     })
-    .reduce((left, right) => joinAutomata(left, right, operator));
+    .reduceRight((right, left) => joinAutomata(left, right, operator));
 }

@@ -3,4 +3,4 @@ export * from "./condition";
 export * from "./kinds";
 export { createRollTally } from "./rollTally";
 export * from "./rollTest";
-export type { ConditionField, FaceAutomaton, RemainingDice } from "./types";
+export type { ConditionField, FaceAutomaton, MatchRule, RemainingDice } from "./types";

@@ -57,7 +57,3 @@ export function createTotalTest(
   }
   return joinTests(tests, operator);
 }
-
-export function testTotal(condition: Condition, total: number): boolean {
-  return createTotalTest(condition)?.(total) ?? false;
-}

@@ -12,6 +12,12 @@ export interface ConditionField extends IntegerRange {
   readonly isOptional?: boolean;
 }
 
+/** Holds when the number of dice that show a face in `faceRange` is in `countRange`. */
+export interface MatchRule {
+  readonly faceRange: IntegerRange;
+  readonly countRange: IntegerRange;
+}
+
 export type TallyTest = (tally: RollTally) => boolean;
 
 /** Bounds on the dice, free and held, that show less than the current face. */
@@ -47,6 +53,8 @@ export interface ConditionKindDefinition {
   describeClause(values: readonly number[], isNegated: boolean): string;
   /** Returns the totals for which the clause holds, if it depends on the total alone. */
   getTotalRange?(values: readonly number[], dieCount: number): IntegerRange | null;
+  /** Defined if the clause depends on the number of matching dice alone. */
+  getMatchRule?(values: readonly number[]): MatchRule;
   /** Creates the test of one roll, for simulation. */
   createTest(values: readonly number[]): TallyTest;
   /** Creates the step of exact counting. */

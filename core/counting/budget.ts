@@ -7,7 +7,7 @@ import { MAX_ENUMERATED_OUTCOMES } from "./query";
 // One step is about one multiplication and addition of small bigints.
 const MAX_STEP_COUNT = 16_000_000;
 const STEPS_PER_YIELD = 4_000;
-const MAX_BYTE_COUNT = 64_000_000;
+const MAX_BYTE_COUNT = 48_000_000;
 
 const BIGINT_OVERHEAD_BYTES = 32;
 /** Arithmetic on bigints of this size takes one further step. */
@@ -18,8 +18,8 @@ export class Budget {
   private readonly isUnlimited: boolean;
   private readonly bytesPerCount: number;
   private readonly stepsPerOperation: number;
-  private reservedStepCount = 0;
-  private reservedByteCount = 0;
+  private remainingStepCount = MAX_STEP_COUNT;
+  private remainingByteCount = MAX_BYTE_COUNT;
   private stepsSinceYield = 0;
 
   constructor(pool: Pool) {
@@ -29,14 +29,13 @@ export class Budget {
     this.stepsPerOperation = 1 + digitByteCount / BIGINT_BYTES_PER_STEP;
   }
 
-  /** Returns false if the budget is exceeded. */
+  /** Returns false, and reserves nothing, if the budget would be exceeded. */
   reserveSteps(stepCount: number, byteCount: number): boolean {
-    this.reservedStepCount += stepCount;
-    this.reservedByteCount += byteCount;
-    return (
-      this.isUnlimited ||
-      (this.reservedStepCount <= MAX_STEP_COUNT && this.reservedByteCount <= MAX_BYTE_COUNT)
-    );
+    if (this.isUnlimited) return true;
+    if (stepCount > this.remainingStepCount || byteCount > this.remainingByteCount) return false;
+    this.remainingStepCount -= stepCount;
+    this.remainingByteCount -= byteCount;
+    return true;
   }
 
   /** Reserves operations on, and storage for, bigints as large as the pool's outcome count. */

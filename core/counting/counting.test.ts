@@ -1,5 +1,5 @@
 import { range, sum } from "d3-array";
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import oddsCases from "@/test/fixtures/odds.json";
 import { listFavourableRolls } from "@/test/support/bruteForce";

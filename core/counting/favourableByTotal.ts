@@ -13,11 +13,11 @@ import { countTotals, type TotalCounts } from "./totals";
 /** Returns the favourable counts by total or, if `isComplement`, the unfavourable ones. */
 function* countFaceClauses(
   query: CountQuery,
+  budget: Budget,
 ): Task<{ counts: Polynomial; isComplement: boolean } | null> {
   const { operator, clauses } = query.condition;
   // An empty "and" holds for all outcomes, and an empty "or" for none.
   if (clauses.length === 0) return { counts: [], isComplement: operator === "and" };
-  const budget = new Budget(query.pool);
   const graph = yield* buildStateGraph(query, budget);
   if (graph === null) return null;
   const counts = yield* countPathTotals(graph, query.pool, budget);
@@ -28,7 +28,10 @@ function* countFaceClauses(
  * Counts the favourable outcomes of each total, held values included in the total.
  * Null means that the budget was exceeded.
  */
-export function* countFavourableByTotal(query: CountQuery): Task<TotalCounts | null> {
+export function* countFavourableByTotal(
+  query: CountQuery,
+  budget = new Budget(query.pool),
+): Task<TotalCounts | null> {
   const { operator, clauses } = query.condition;
   const dieCount = countAllDice(query);
   const totalClauses = clauses.filter((clause) => getTotalRange(clause, dieCount) !== null);
@@ -36,10 +39,8 @@ export function* countFavourableByTotal(query: CountQuery): Task<TotalCounts | n
   const testTotal =
     totalClauses.length > 0 ? createTotalTest({ operator, clauses: totalClauses }, dieCount) : null;
 
-  const byFaces = yield* countFaceClauses({
-    ...query,
-    condition: { operator, clauses: faceClauses },
-  });
+  const faceQuery = { ...query, condition: { operator, clauses: faceClauses } };
+  const byFaces = yield* countFaceClauses(faceQuery, budget);
   if (byFaces === null) return null;
   const totals = yield* countTotals(query.pool);
   const minTotal = totals.minTotal + sum(query.heldValues ?? []);

@@ -1,18 +1,18 @@
 import { max, sum } from "d3-array";
 
-import { getTotalRange } from "../conditions";
+import { CONDITION_KINDS, getTotalRange } from "../conditions";
 import { countOutcomes } from "../dice";
 import type { Odds } from "../odds";
 import type { Task } from "../scheduler";
 import { Budget } from "./budget";
 import { countFavourableByTotal } from "./favourableByTotal";
+import { countMatchOutcomes } from "./matches";
 import { PathCounter, type NodeCounts } from "./pathCounter";
 import { sumCoefficients } from "./polynomial";
 import { countAllDice, type CountQuery } from "./query";
 import { buildStateGraph } from "./stateGraph";
 
-function* countOverGraph(query: CountQuery, outcomes: bigint): Task<bigint | null> {
-  const budget = new Budget(query.pool);
+function* countOverGraph(query: CountQuery, outcomes: bigint, budget: Budget): Task<bigint | null> {
   const graph = yield* buildStateGraph(query, budget);
   if (graph === null) return null;
   const edgeCount = sum(graph.layers, (layer) => layer.edgeCount);
@@ -28,16 +28,29 @@ function* countOverGraph(query: CountQuery, outcomes: bigint): Task<bigint | nul
   return graph.isComplement ? outcomes - counted : counted;
 }
 
+function* countFavourable(query: CountQuery, outcomes: bigint): Task<bigint | null> {
+  const { clauses } = query.condition;
+  const onlyClause = clauses.length === 1 ? clauses[0] : undefined;
+  const matchRule =
+    onlyClause && CONDITION_KINDS[onlyClause.kind].getMatchRule?.(onlyClause.values);
+  if (matchRule) {
+    const count = yield* countMatchOutcomes(query, matchRule);
+    return onlyClause.isNegated ? outcomes - count : count;
+  }
+
+  // A running total multiplies the states, so counting by total is tried first. Where that is too
+  // large, the graph can still be small: a total far from the mean settles most states early.
+  const budget = new Budget(query.pool);
+  if (clauses.some((clause) => getTotalRange(clause, countAllDice(query)) !== null)) {
+    const byTotal = yield* countFavourableByTotal(query, budget);
+    if (byTotal) return yield* sumCoefficients(byTotal.counts);
+  }
+  return yield* countOverGraph(query, outcomes, budget);
+}
+
 /** Counts the exact odds. Null means that the budget was exceeded. */
 export function* countOdds(query: CountQuery): Task<Odds | null> {
   const outcomes = countOutcomes(query.pool);
-  const dieCount = countAllDice(query);
-  // A running total multiplies the states, so counting by total is tried first. Where that is too
-  // large, the graph can still be small: a total far from the mean settles most states early.
-  const hasTotalClause = query.condition.clauses.some((clause) => getTotalRange(clause, dieCount));
-  const byTotal = hasTotalClause ? yield* countFavourableByTotal(query) : null;
-  const favourable = yield* byTotal
-    ? sumCoefficients(byTotal.counts)
-    : countOverGraph(query, outcomes);
+  const favourable = yield* countFavourable(query, outcomes);
   return favourable === null ? null : { favourable, outcomes };
 }

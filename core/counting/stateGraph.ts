@@ -21,7 +21,7 @@ export interface StateNode {
   /** Whether every value of the remaining dice is counted. Such a node has no successors. */
   readonly isSettled: boolean;
   /** Nodes of the next layer, by ascending number of dice that show this layer's band. */
-  readonly successors: StateNode[];
+  successors: readonly StateNode[];
 }
 
 export interface StateLayer {
@@ -42,9 +42,9 @@ const SETTLED_STATE = -1;
 const KEYS_PER_STATE = MAX_DIE_COUNT + 1;
 
 const STEPS_PER_CLAUSE_READ = 2;
-const STEPS_PER_NODE = 12;
-const BYTES_PER_NODE = 240;
-const BYTES_PER_EDGE = 12;
+const STEPS_PER_NODE = 8;
+const BYTES_PER_NODE_AND_CLAUSE = 140;
+const BYTES_PER_EDGE = 8;
 
 /** Returns the next layer's nodes, initially none, and a function that links one node to them. */
 function createLayerBuilder(query: CountQuery, automaton: FaceAutomaton, band: FaceBand) {
@@ -55,6 +55,7 @@ function createLayerBuilder(query: CountQuery, automaton: FaceAutomaton, band: F
   const getRemainingDice = createRemainingDiceLookup(query, band);
   const nextNodes: StateNode[] = [];
   const nextNodesByKey = new Map<number, StateNode>();
+  const successorBuffer: StateNode[] = [];
 
   function internNode(state: number, freeCount: number): StateNode {
     const key = state * KEYS_PER_STATE + freeCount;
@@ -69,22 +70,26 @@ function createLayerBuilder(query: CountQuery, automaton: FaceAutomaton, band: F
   }
 
   /** Returns the number of automaton transitions that it evaluated. */
-  function linkSuccessors({ state, freeCount, successors }: StateNode): number {
+  function linkSuccessors(node: StateNode): number {
+    const { state, freeCount } = node;
     const eligibleCount = freeCount - smallerCount;
     const minCount = minFace === 1 ? eligibleCount : 0;
     let readCount = 0;
+    let successorCount = 0;
     for (let count = minCount; count <= eligibleCount; count++) {
       readCount++;
       const remaining = getRemainingDice(freeCount - count);
       const next = automaton.readFace(state, minFace, heldCount + count, remaining);
       if (typeof next === "number") {
-        successors.push(internNode(next, freeCount - count));
+        successorBuffer[successorCount++] = internNode(next, freeCount - count);
       } else if (next.holds !== automaton.holdsForLargeCounts) {
-        successors.push(internNode(SETTLED_STATE, freeCount - count));
+        successorBuffer[successorCount++] = internNode(SETTLED_STATE, freeCount - count);
       } else if (next.isSaturated) {
         break;
       }
     }
+    // A slice has no spare capacity, which an array grown by push would keep.
+    node.successors = successorBuffer.slice(0, successorCount);
     return readCount;
   }
 
@@ -95,6 +100,7 @@ function createLayerBuilder(query: CountQuery, automaton: FaceAutomaton, band: F
 export function* buildStateGraph(query: CountQuery, budget: Budget): Task<StateGraph | null> {
   const automaton = createConditionAutomaton(query.condition, countAllDice(query));
   const stepsPerRead = STEPS_PER_CLAUSE_READ * query.condition.clauses.length;
+  const bytesPerNode = BYTES_PER_NODE_AND_CLAUSE * query.condition.clauses.length;
   const freeCount = countDice(query.pool);
   const layers: StateLayer[] = [];
   let nodes: StateNode[] = [
@@ -105,8 +111,12 @@ export function* buildStateGraph(query: CountQuery, budget: Budget): Task<StateG
     const { nextNodes, linkSuccessors } = createLayerBuilder(query, automaton, band);
     let edgeCount = 0;
     for (const node of nodes) {
-      const stepCount = STEPS_PER_NODE + (node.isSettled ? 0 : linkSuccessors(node) * stepsPerRead);
-      const byteCount = BYTES_PER_NODE + BYTES_PER_EDGE * node.successors.length;
+      if (node.isSettled) continue;
+      const previousNodeCount = nextNodes.length;
+      const readCount = linkSuccessors(node);
+      const newNodeCount = nextNodes.length - previousNodeCount;
+      const stepCount = STEPS_PER_NODE * newNodeCount + stepsPerRead * readCount;
+      const byteCount = bytesPerNode * newNodeCount + BYTES_PER_EDGE * node.successors.length;
       edgeCount += node.successors.length;
       if (!budget.reserveSteps(stepCount, byteCount)) return null;
       if (budget.shouldYieldAfter(stepCount)) yield;

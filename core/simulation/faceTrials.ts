@@ -23,9 +23,9 @@ export function createFaceTrialRunner(
       for (let drawIndex = 0; drawIndex < drawCount; drawIndex++) {
         let digits = random.drawBelow(bound);
         for (let digitIndex = 0; digitIndex < dieCount; digitIndex++) {
-          const digit = digits % sides;
-          const face = digit + 1;
-          digits = (digits - digit) / sides;
+          const quotient = (digits / sides) | 0;
+          const face = digits - quotient * sides + 1;
+          digits = quotient;
           faces[dieIndex++] = face;
           faceCounts[face] = (faceCounts[face] ?? 0) + 1;
           total += face;

@@ -6,7 +6,7 @@ import { createFaceTrialRunner } from "./faceTrials";
 import { createTotalTrialRunner } from "./totalTrials";
 import type { SimulationProgress, SimulationQuery, SimulationResult, TrialRunner } from "./types";
 
-const DRAW_BUFFER_LENGTH = 32_768;
+const DRAW_BUFFER_LENGTH = 8_192;
 const DICE_PER_YIELD = 10_000;
 /** Testing and recording a trial takes about as long as rolling this many dice. */
 const TRIAL_OVERHEAD_DIE_COUNT = 6;

@@ -1,13 +1,13 @@
 import { createArrayInChunks, runInChunks } from "../chunks";
 import { getMaxTotal, type Pool } from "../dice";
-import { DRAW_RANGE, getAcceptLimit, type RandomSource } from "../random";
+import { DRAW_RANGE, getAcceptLimit, REJECTED_ENTRY, type RandomSource } from "../random";
 import type { Task } from "../scheduler";
 import { createDrawGroups, type DrawGroup } from "./drawGroups";
 import type { TrialRunner } from "./types";
 
-/** Maps each 16-bit draw to the sum of the dice that it holds, or to 0 if it is rejected. */
-function* createSumTable({ sides, dieCount, bound }: DrawGroup): Task<Uint8Array> {
-  const sums = new Uint8Array(DRAW_RANGE);
+/** Maps each accepted 16-bit draw to the sum of the dice that it holds. */
+function* createSumTable({ sides, dieCount, bound }: DrawGroup): Task<Uint16Array> {
+  const sums = new Uint16Array(DRAW_RANGE).fill(REJECTED_ENTRY);
   sums[0] = dieCount;
   yield* runInChunks(bound, (start, end) => {
     for (let draw = start; draw < end; draw++) {
@@ -31,7 +31,7 @@ export function* createTotalTrialRunner(
   const hitsByTotal = yield* createArrayInChunks(getMaxTotal(pool) + 1, (total) =>
     Number(testTotal(total)),
   );
-  const groups: { sums: Uint8Array; drawCount: number }[] = [];
+  const groups: { sums: Uint16Array; drawCount: number }[] = [];
   for (const group of createDrawGroups(pool)) {
     groups.push({ sums: yield* createSumTable(group), drawCount: group.drawCount });
   }

@@ -1,7 +1,7 @@
 import { formatQuantity } from "../../format";
 import type { IntegerRange } from "../../integerRange";
 import { MAX_FACE, type RollTally } from "../rollTally";
-import type { ConditionKindDefinition } from "../types";
+import type { ConditionKindDefinition, MatchRule } from "../types";
 import { getRangeVerdict } from "../verdict";
 import { createCountField, createFaceField } from "./fields";
 
@@ -15,20 +15,20 @@ function countDiceInRange({ faces, faceCounts }: RollTally, { min, max }: Intege
   return matchCount;
 }
 
-/** Defines a rule that holds when the number of dice in `faceRange` is in `countRange`. */
 function defineFaceCountRule(
-  getRanges: (...values: number[]) => { countRange: IntegerRange; faceRange: IntegerRange },
-): Pick<ConditionKindDefinition, "createTest" | "createAutomaton"> {
+  getRule: (...values: number[]) => MatchRule,
+): Pick<ConditionKindDefinition, "getMatchRule" | "createTest" | "createAutomaton"> {
   return {
+    getMatchRule: (values) => getRule(...values),
     createTest(values) {
-      const { countRange, faceRange } = getRanges(...values);
+      const { countRange, faceRange } = getRule(...values);
       return (tally) => {
         const matchCount = countDiceInRange(tally, faceRange);
         return matchCount >= countRange.min && matchCount <= countRange.max;
       };
     },
     createAutomaton(values) {
-      const { countRange, faceRange } = getRanges(...values);
+      const { countRange, faceRange } = getRule(...values);
       return {
         initialState: 0,
         holdsForLargeCounts: countRange.max === Infinity,

@@ -47,7 +47,9 @@ function createKeptTotalAutomaton(
       const keptOnFaceCount = (keptCounts[remaining.dieCount + count] ?? 0) - keptBelowCount;
       const deficit = previousDeficit - face * keptOnFaceCount;
       if (deficit <= keptBelowCount) return HOLDS_SATURATED;
-      return deficit > keptBelowCount * remaining.maxFace ? FAILS : deficit;
+      if (deficit > keptBelowCount * remaining.maxFace) return FAILS;
+      const droppedBelowCount = remaining.dieCount - keptBelowCount;
+      return deficit > remaining.maxTotal - droppedBelowCount ? FAILS : deficit;
     },
   };
 }
