@@ -1,7 +1,6 @@
 import * as z from "zod/mini";
 
-import { DIE_SIDES } from "@/core/dice";
-import { ACTION_KINDS, type Board, type Die } from "@/domain/boards";
+import { actionSchema, type Board, type Die } from "@/domain/boards";
 
 import type { DocumentCodec } from "./collectionSync";
 import { packFace, unpackFace } from "./packedFaces";
@@ -15,12 +14,7 @@ const PACKED_DIE_LENGTH = 2 * PACKED_INTEGER_LENGTH;
 const snapshotSchema = z.object({
   seq: z.int(),
   at: z.int(),
-  action: z.object({
-    kind: z.enum(ACTION_KINDS),
-    dieCount: z.int(),
-    sides: z.optional(z.literal(DIE_SIDES)),
-    change: z.optional(z.tuple([z.nullable(z.int()), z.int()])),
-  }),
+  action: actionSchema,
   dice: z.string().check(z.regex(/^(?:[0-9a-z]{4})*$/)),
 });
 

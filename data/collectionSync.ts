@@ -41,6 +41,8 @@ export async function syncCollection<Document>(
     );
     const documents = { ...binding.getDocuments() };
     for (const { id, result } of entries) {
+      // A change that was made during the read is based on the stale document.
+      queue.cancelJob(prefix + id);
       if (result.status === "found") documents[id] = result.value;
       else delete documents[id];
     }
@@ -63,7 +65,7 @@ export async function syncCollection<Document>(
     }
   }
 
-  storage.subscribeToExternalChanges(prefix, (id) => {
+  storage.subscribeToStaleKeys(prefix, (id) => {
     queue.cancelJob(prefix + id);
     void queue.runExclusive(() => loadDocuments([id]));
   });

@@ -15,6 +15,7 @@ export interface Persistence {
     binding: CollectionBinding<Document>,
   ): Promise<void>;
   measureUnreadValues(): Promise<void>;
+  retryFailedReads(): void;
   waitUntilFlushed(): Promise<void>;
 }
 
@@ -27,6 +28,7 @@ export function createPersistence(keyValueStorage: KeyValueStorage, clock: Clock
     rollLog: new RollLog(storage, queue),
     syncCollection: (codec, binding) => syncCollection(storage, queue, codec, binding),
     measureUnreadValues: () => storage.measureUnreadValues(),
+    retryFailedReads: () => storage.retryFailedReads(),
     waitUntilFlushed: () => queue.waitUntilFlushed(),
   };
 }

@@ -1,6 +1,6 @@
 import type { RollRecord } from "@/domain/boards";
 
-import { packRollRecord, parsePageText, unpackRollPage } from "./rollPageCodec";
+import { packRollRecord, unpackRollPage } from "./rollPageCodec";
 import type { SaveQueue } from "./saveQueue";
 import { getCollectionPrefix } from "./storageKeys";
 import type { VersionedStorage } from "./versionedStorage";
@@ -24,14 +24,17 @@ export class RollLog {
   private readonly unsavedChangesByBoardId = new Map<string, UnsavedChanges>();
   private readonly lastPageIndexByBoardId = new Map<string, number>();
   private readonly listeners = new Set<(boardId: string) => void>();
+  private lastWrittenText = "";
 
   constructor(
     private readonly storage: VersionedStorage,
     private readonly queue: SaveQueue,
   ) {
-    storage.subscribeToExternalChanges(KEY_PREFIX, (keySuffix) => {
+    storage.subscribeToStaleKeys(KEY_PREFIX, (keySuffix) => {
       const [boardId = ""] = keySuffix.split(":");
       this.lastPageIndexByBoardId.delete(boardId);
+      // The read updates the size and the read failure of the page in the storage status.
+      void queue.runExclusive(() => storage.readValue(KEY_PREFIX + keySuffix, unpackRollPage));
       this.notifyListeners(boardId);
     });
   }
@@ -100,14 +103,25 @@ export class RollLog {
     }
   }
 
+  /** Throws unless every record unpacks, because records added to a corrupt page would be lost. */
+  private validatePageText(data: unknown): string {
+    if (data !== this.lastWrittenText) unpackRollPage(data);
+    return String(data);
+  }
+
   /** Moves records from the front of `records` to the last page, or advances to a new page. */
   private async fillLastPage(boardId: string, records: RollRecord[]): Promise<void> {
     const pageIndex =
       this.lastPageIndexByBoardId.get(boardId) ?? (await this.listPageIndexes(boardId)).at(-1) ?? 0;
     const key = getBoardPrefix(boardId) + pageIndex;
-    const page = await this.storage.readValue(key, parsePageText);
+    const page = await this.storage.readValue(key, (data) => this.validatePageText(data));
     let pageText = page.status === "found" ? page.value : "";
-    if (this.storage.hasReadFailure(key) || pageText.length >= FULL_PAGE_LENGTH) {
+    const hasReadFailed = this.storage.hasReadFailure(key);
+    if (hasReadFailed && !(await this.listPageIndexes(boardId)).includes(pageIndex)) {
+      // Storage itself is failing, so advancing to the next page would never end.
+      throw new Error(`Reading the unused key ${key} failed`);
+    }
+    if (hasReadFailed || pageText.length >= FULL_PAGE_LENGTH) {
       this.lastPageIndexByBoardId.set(boardId, pageIndex + 1);
       return;
     }
@@ -119,6 +133,7 @@ export class RollLog {
       packedCount++;
     }
     await this.storage.writeValue(key, pageText);
+    this.lastWrittenText = pageText;
     this.lastPageIndexByBoardId.set(boardId, pageIndex);
     records.splice(0, packedCount);
   }

@@ -14,11 +14,6 @@ const THROWN_FLAG = 1;
 
 const pageSchema = z.string().check(z.regex(/^(?:[mg][0-9a-z]{9}(?:[0-9a-z]{2})+;)*$/));
 
-/** Validates the structure of a page without unpacking its records. */
-export function parsePageText(data: unknown): string {
-  return pageSchema.parse(data);
-}
-
 export function packRollRecord({ actor, at, dice }: RollRecord): string {
   const time = at.toString(TIME_RADIX).padStart(TIME_LENGTH, "0");
   const faces = dice.map((die) => packFace(die.sides, die.value, die.isThrown ? THROWN_FLAG : 0));
@@ -41,5 +36,5 @@ function unpackRollRecord(text: string): RollRecord {
 }
 
 export function unpackRollPage(data: unknown): RollRecord[] {
-  return parsePageText(data).split(TERMINATOR).slice(0, -1).map(unpackRollRecord);
+  return pageSchema.parse(data).split(TERMINATOR).slice(0, -1).map(unpackRollRecord);
 }

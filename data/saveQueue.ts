@@ -53,6 +53,8 @@ export class SaveQueue {
     this.cancelRetry?.();
     let isSaveFailing = false;
     for (const [jobKey, job] of [...this.pendingJobs]) {
+      // The job may have been cancelled while an earlier one ran.
+      if (!this.pendingJobs.has(jobKey)) continue;
       try {
         await job();
         if (this.pendingJobs.get(jobKey) === job) this.pendingJobs.delete(jobKey);

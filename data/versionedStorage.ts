@@ -11,13 +11,14 @@ const envelopeSchema = z.object({
   data: z.optional(z.unknown()),
 });
 
-export type ReadResult<Value> =
+type ReadResult<Value> =
   | { readonly status: "found"; readonly value: Value }
   | { readonly status: "missing" | ReadFailure };
 
 /** Wraps each value with its format version, and reports sizes and read failures to `status`. */
 export class VersionedStorage {
   private readonly sizesByKey = new Map<string, number>();
+  private readonly staleKeyListeners: ((key: string) => void)[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -59,27 +60,46 @@ export class VersionedStorage {
     return key in this.status.getState().readFailures;
   }
 
-  /** Adds the values that start-up does not read, such as roll log pages, to `usedBytes`. */
+  /**
+   * Adds the values that start-up does not read, such as roll log pages, to `usedBytes`. It never
+   * rejects, and leaves `readFailures` to the reads that open a value.
+   */
   async measureUnreadValues(): Promise<void> {
-    for (const suffix of await this.listKeySuffixes(APP_KEY_PREFIX)) {
+    for (const suffix of await this.listKeySuffixes(APP_KEY_PREFIX).catch(() => [])) {
       const key = APP_KEY_PREFIX + suffix;
-      if (!this.sizesByKey.has(key)) await this.readValue(key, (data) => data);
+      if (!this.sizesByKey.has(key)) await this.readText(key).catch(() => null);
     }
   }
 
-  /** Reports the remainder of each externally changed key that starts with `prefix`. */
-  subscribeToExternalChanges(prefix: string, listener: (keySuffix: string) => void): () => void {
-    return this.storage.subscribeToExternalChanges((key) => {
+  /**
+   * Reports the remainder of each key under `prefix` that must be read again, because another
+   * browser tab changed it or `retryFailedReads` was called.
+   */
+  subscribeToStaleKeys(prefix: string, listener: (keySuffix: string) => void): void {
+    const handleStaleKey = (key: string) => {
       if (key.startsWith(prefix)) listener(key.slice(prefix.length));
-    });
+    };
+    this.staleKeyListeners.push(handleStaleKey);
+    this.storage.subscribeToExternalChanges(handleStaleKey);
+  }
+
+  retryFailedReads(): void {
+    for (const key of Object.keys(this.status.getState().readFailures)) {
+      for (const listener of this.staleKeyListeners) listener(key);
+    }
+  }
+
+  private async readText(key: string): Promise<string | null> {
+    const text = await this.storage.readValue(key);
+    this.recordSize(key, text);
+    return text;
   }
 
   private async decodeValue<Value>(
     key: string,
     decodeData: (data: unknown) => Value,
   ): Promise<ReadResult<Value>> {
-    const text = await this.storage.readValue(key);
-    this.recordSize(key, text);
+    const text = await this.readText(key);
     if (text === null) return { status: "missing" };
     const { format, data } = envelopeSchema.parse(JSON.parse(text));
     if (format > FORMAT_VERSION) return { status: "newerFormat" };

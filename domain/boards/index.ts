@@ -1,3 +1,4 @@
+export * from "./actionSchema";
 export * from "./applyCommand";
 export * from "./board";
 export type * from "./commandTypes";

@@ -10,12 +10,14 @@ import {
   useAnnouncement,
   useSurfaceStyles,
 } from "@/components";
+import { useServices } from "@/services";
 import { SPACING } from "@/theme";
 
 import { useStorageNotice } from "../hooks/useStorageNotice";
 
 export function StorageBanner() {
   const surfaces = useSurfaceStyles();
+  const { persistence } = useServices();
   const { notice, dismissNotice } = useStorageNotice();
   useAnnouncement(notice?.title);
   if (!notice) return null;
@@ -27,6 +29,13 @@ export function StorageBanner() {
           <Text variant="captionStrong">{notice.title}</Text>
           <Text variant="tiny">{notice.message}</Text>
         </Column>
+        {notice.isRetryable && (
+          <IconButton
+            icon="refresh"
+            label="Try again"
+            onPress={() => persistence.retryFailedReads()}
+          />
+        )}
         {notice.isDismissible && (
           <IconButton
             icon="close"
