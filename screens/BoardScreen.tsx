@@ -1,7 +1,9 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { IconButton, Screen } from "@/components";
 import { BoardOverview, BoardTable, useBoards } from "@/features/boards";
+import { useIsLiveSessionActive } from "@/features/live";
+import { PinEventSheet, PinnedOdds } from "@/features/results";
 
 import { NotFoundScreen } from "./NotFoundScreen";
 import type { RollScreenProps } from "./routes";
@@ -10,6 +12,8 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
   const { boardId } = route.params;
   const board = useBoards((state) => state.boards[boardId]);
   const markBoardOpened = useBoards((state) => state.markBoardOpened);
+  const isSessionActive = useIsLiveSessionActive();
+  const [isPinSheetOpen, setIsPinSheetOpen] = useState(false);
   useEffect(() => markBoardOpened(boardId), [markBoardOpened, boardId]);
 
   if (!board) return <NotFoundScreen subject="board" onBack={navigation.goBack} />;
@@ -19,10 +23,12 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
         board={board}
         onBack={navigation.goBack}
         onSwitchBoard={(selectedId) => navigation.setParams({ boardId: selectedId })}
+        onPinOdds={() => setIsPinSheetOpen(true)}
       >
         <IconButton
           icon="radio-outline"
-          label="Share live"
+          label={isSessionActive ? "Live session" : "Share live"}
+          variant={isSessionActive ? "selected" : "control"}
           onPress={() => navigation.navigate("Live", { boardId })}
         />
         <IconButton
@@ -31,7 +37,9 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
           onPress={() => navigation.navigate("History", { boardId })}
         />
       </BoardOverview>
+      <PinnedOdds board={board} />
       <BoardTable key={boardId} board={board} />
+      {isPinSheetOpen && <PinEventSheet board={board} onClose={() => setIsPinSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -1,9 +1,12 @@
 import { Header, IconButton, ModeToggle, Screen } from "@/components";
 import { BoardList, CreateBoardButton } from "@/features/boards";
+import { useIsLiveSessionActive, useSharedBoardId } from "@/features/live";
 
 import type { RollScreenProps } from "./routes";
 
 export function BoardsScreen({ navigation }: RollScreenProps<"Boards">) {
+  const isSessionActive = useIsLiveSessionActive();
+  const sharedBoardId = useSharedBoardId();
   const openBoard = (boardId: string) => navigation.navigate("Board", { boardId });
   return (
     <Screen>
@@ -11,6 +14,7 @@ export function BoardsScreen({ navigation }: RollScreenProps<"Boards">) {
         <IconButton
           icon="people-outline"
           label="Live session"
+          variant={isSessionActive ? "selected" : "control"}
           onPress={() => navigation.navigate("Live")}
         />
         <IconButton
@@ -20,7 +24,7 @@ export function BoardsScreen({ navigation }: RollScreenProps<"Boards">) {
         />
       </Header>
       <ModeToggle mode="roll" onSwitch={() => navigation.navigate("Simulate")} />
-      <BoardList onOpenBoard={openBoard} />
+      <BoardList sharedBoardId={sharedBoardId} onOpenBoard={openBoard} />
       <CreateBoardButton onCreated={openBoard} />
     </Screen>
   );

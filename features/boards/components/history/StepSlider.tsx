@@ -31,7 +31,7 @@ export function StepSlider({ board, onTravel }: HistoryControlProps) {
   useAnnouncement(readout);
 
   return (
-    <Card gap="xs" style={styles.card}>
+    <Card gap="xs" padding="sm">
       <Row justify="space-between" style={styles.readout}>
         <Text aria-live="polite" variant="bodyStrong">
           {readout}
@@ -60,8 +60,7 @@ export function StepSlider({ board, onTravel }: HistoryControlProps) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { paddingTop: SPACING.md, paddingBottom: SPACING.sm, paddingHorizontal: SPACING.sm },
-  readout: { paddingHorizontal: SPACING.sm },
+  readout: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.sm },
   slider: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: "center", cursor: "pointer" },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   filledTrack: { backgroundColor: colors.accent },

@@ -12,7 +12,7 @@ import { summarizeDice } from "../../logic/diceText";
 
 interface BoardListProps {
   /** The board that this device hosts in a live session. */
-  sharedBoardId?: string | null;
+  sharedBoardId: string | null;
   onOpenBoard: (boardId: string) => void;
 }
 

@@ -16,7 +16,7 @@ interface BoardOverviewProps {
   board: Board;
   onBack: () => void;
   onSwitchBoard: (boardId: string) => void;
-  onPinOdds?: () => void;
+  onPinOdds: () => void;
   /** The header's trailing buttons. */
   children: ReactNode;
 }

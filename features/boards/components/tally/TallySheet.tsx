@@ -5,7 +5,7 @@ import { Button, ChipGroup, Label, Row, Sheet } from "@/components";
 import type { DieSides } from "@/core/dice";
 import { formatDieCount, formatInteger } from "@/core/format";
 import { getDice, getSubtotals, type Board, type BoardCommand } from "@/domain/boards";
-import { SPACING } from "@/theme";
+import { SPACING, useScreenSize } from "@/theme";
 
 import { FaceTally } from "./FaceTally";
 import { useBoardCommand } from "../../hooks/useBoardCommand";
@@ -13,11 +13,12 @@ import { formatTotal } from "../../logic/diceText";
 
 interface TallySheetProps {
   board: Board;
-  onPinOdds?: () => void;
+  onPinOdds: () => void;
   onClose: () => void;
 }
 
 export function TallySheet({ board, onPinOdds, onClose }: TallySheetProps) {
+  const { isShort } = useScreenSize();
   const runCommand = useBoardCommand(board.id);
   const [sidesFilter, setSidesFilter] = useState<DieSides | "all">("all");
   const dice = getDice(board);
@@ -32,6 +33,11 @@ export function TallySheet({ board, onPinOdds, onClose }: TallySheetProps) {
     runCommand(command);
   }
 
+  function closeAndPin() {
+    onClose();
+    onPinOdds();
+  }
+
   return (
     <Sheet
       title="Tally"
@@ -43,6 +49,7 @@ export function TallySheet({ board, onPinOdds, onClose }: TallySheetProps) {
           label="Subtotals by type"
           options={[{ value: "all", label: "All types" }, ...subtotalOptions]}
           value={sidesFilter}
+          isScrollable={isShort}
           onChange={setSidesFilter}
         />
       )}
@@ -58,16 +65,7 @@ export function TallySheet({ board, onPinOdds, onClose }: TallySheetProps) {
           style={styles.action}
           onPress={() => closeAndRun({ type: "unfreeze", dieIds })}
         />
-        {onPinOdds && (
-          <Button
-            label="Pin odds"
-            style={styles.action}
-            onPress={() => {
-              onClose();
-              onPinOdds();
-            }}
-          />
-        )}
+        <Button label="Pin odds" style={styles.action} onPress={closeAndPin} />
         <Button
           variant="danger"
           label="Clear board"
