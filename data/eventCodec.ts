@@ -1,8 +1,8 @@
 import * as z from "zod/mini";
 
-import { CONDITION_KIND_NAMES, MAX_CLAUSE_COUNT } from "@/core/conditions";
-import { countDice, DIE_SIDES, MAX_DIE_COUNT } from "@/core/dice";
-import { TRIALS_RANGE, type SimEvent } from "@/domain/events";
+import { CONDITION_KIND_NAMES, getClauseError, MAX_CLAUSE_COUNT } from "@/core/conditions";
+import { DIE_SIDES, normalizePool } from "@/core/dice";
+import { getPoolError, TRIALS_RANGE, type SimEvent } from "@/domain/events";
 
 import type { DocumentCodec } from "./collectionSync";
 
@@ -12,25 +12,23 @@ const countSchema = z.pipe(
   z.transform((digits: string) => BigInt(digits)),
 );
 
+const poolSchema = z.pipe(
+  z
+    .array(z.object({ sides: z.literal(DIE_SIDES), count: z.int().check(z.positive()) }))
+    .check(z.refine((entries) => getPoolError(entries) === null)),
+  z.transform((entries) => normalizePool(entries)),
+);
+
+const clauseSchema = z
+  .object({ kind: z.enum(CONDITION_KIND_NAMES), values: z.array(z.int()), isNegated: z.boolean() })
+  .check(z.refine((clause) => getClauseError(clause) === null));
+
 const eventSchema = z.object({
   name: z.string(),
-  pool: z
-    .array(z.object({ sides: z.literal(DIE_SIDES), count: z.int().check(z.positive()) }))
-    .check(
-      z.minLength(1),
-      z.refine((pool) => countDice(pool) <= MAX_DIE_COUNT),
-    ),
+  pool: poolSchema,
   condition: z.object({
     operator: z.enum(["and", "or"]),
-    clauses: z
-      .array(
-        z.object({
-          kind: z.enum(CONDITION_KIND_NAMES),
-          values: z.array(z.int()),
-          isNegated: z.boolean(),
-        }),
-      )
-      .check(z.minLength(1), z.maxLength(MAX_CLAUSE_COUNT)),
+    clauses: z.array(clauseSchema).check(z.minLength(1), z.maxLength(MAX_CLAUSE_COUNT)),
   }),
   trials: z.int().check(z.gte(TRIALS_RANGE.min), z.lte(TRIALS_RANGE.max)),
   lastResult: z.nullable(
