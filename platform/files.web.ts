@@ -18,7 +18,7 @@ export const files: Files = {
   shareFile: async (file) => downloadFile(file),
 
   async pickFile() {
-    const { assets } = await getDocumentAsync({ base64: false });
+    const { assets } = await getDocumentAsync({ type: "text/*" });
     const file = assets?.[0]?.file;
     return file ? { sizeBytes: file.size, readText: () => file.text() } : null;
   },
