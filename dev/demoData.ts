@@ -1,5 +1,4 @@
-import { createCondition } from "@/core/conditions";
-import { DEFAULT_TRIALS } from "@/domain/events";
+import { EXAMPLE_EVENTS } from "@/domain/events";
 
 import type { SampleData } from "./sampleStorage";
 
@@ -19,18 +18,5 @@ export const DEMO_DATA: SampleData = {
       rollCount: 24,
     },
   ],
-  events: [
-    {
-      name: "Seven",
-      pool: [{ sides: 6, count: 2 }],
-      condition: createCondition("totalEq", 7),
-      trials: DEFAULT_TRIALS,
-    },
-    {
-      name: "Big fireball",
-      pool: [{ sides: 6, count: 8 }],
-      condition: createCondition("totalGte", 32),
-      trials: DEFAULT_TRIALS,
-    },
-  ],
+  events: EXAMPLE_EVENTS,
 };

@@ -1,7 +1,9 @@
 export type SimulateStackParams = {
   Events: undefined;
-  /** Without an `eventId`, the editor creates an event. */
-  EventEditor: { eventId?: string } | undefined;
+  /** Without an `eventId`, the editor creates an event, from an example if one is named. */
+  EventEditor: { eventId?: string; exampleName?: string } | undefined;
+  /** `text` is the event editor's draft. Without parameters, the screen imports an event. */
+  TextEditor: { eventId?: string; text?: string } | undefined;
   Results: { eventId: string };
   WhatIf: { eventId: string };
 };
@@ -9,6 +11,7 @@ export type SimulateStackParams = {
 export const SIMULATE_STACK_PATHS: Record<keyof SimulateStackParams, string> = {
   Events: "events",
   EventEditor: "events/editor/:eventId?",
+  TextEditor: "events/text/:eventId?",
   Results: "events/results/:eventId",
   WhatIf: "events/what-if/:eventId",
 };

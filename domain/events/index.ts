@@ -1,5 +1,8 @@
-export * from "./draft";
+export * from "./draft/conditionDraft";
+export * from "./draft/eventDraft";
+export * from "./draft/poolDraft";
 export * from "./event";
+export * from "./examples";
 export { formatConditionText } from "./text/conditionText";
 export * from "./text/eventFile";
 export * from "./text/eventText";

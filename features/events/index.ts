@@ -1,5 +1,10 @@
-export { EventEditor } from "./components/EventEditor";
+export { EventForm } from "./components/editor/EventForm";
+export { RunButton } from "./components/editor/RunButton";
 export { EventList } from "./components/EventList";
+export { ExamplesButton } from "./components/ExamplesButton";
 export { ExportEventSheet } from "./components/ExportEventSheet";
+export { EventTextForm } from "./components/text/EventTextForm";
 export { createEventsStore } from "./eventsStore";
+export { useEventEditor } from "./hooks/useEventEditor";
 export { EventsStoreContext, useEvent, useEvents } from "./hooks/useEvents";
+export { useEventText } from "./hooks/useEventText";
