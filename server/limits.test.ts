@@ -19,7 +19,7 @@ test.each(["not JSON", "null", "[]", '{"type":"chat"}', '{"type":"join","code":1
 test("a message before the handshake is forbidden", () => {
   const client = createTestRelay().connectClient();
 
-  client.send({ type: "heartbeat" });
+  client.send({ type: "heartbeat", lastSeq: 0 });
 
   expect(client.getErrorReason()).toBe("forbidden");
 });
@@ -122,6 +122,16 @@ test("a replay holds only the newest messages that fit the backlog", () => {
   const replayedText = replayedRolls.map((message) => JSON.stringify(message)).join("");
   expect(replayedText.length).toBeLessThanOrEqual(limits.MAX_BACKLOG_LENGTH);
   expect(replayedRolls.at(-1)).toEqual(guest.getMessages("roll").at(-1));
+});
+
+test("messages that a heartbeat acknowledged are no longer kept", () => {
+  const { host, joinGuest, resumeClient } = createTestRelay();
+  const guest = joinGuest();
+  host.send({ type: "roll", id: 1, payload: ROLL_RESULT });
+
+  guest.send({ type: "heartbeat", lastSeq: guest.messages.at(-1).seq });
+
+  expect(resumeClient(guest, 0).getMessages("roll")).toEqual([]);
 });
 
 test("an abandoned session leaves no room and no timer", () => {

@@ -5,7 +5,7 @@ export const MAX_MESSAGE_BYTES = 64 * 1024;
 /** Unsent data for one socket, past which the client counts as not reading. */
 export const MAX_BUFFERED_BYTES = 1024 * 1024;
 
-/** Total length of the recent messages that a room keeps for participants who reconnect. */
+/** Total length of the unacknowledged messages that are kept for one participant. */
 export const MAX_BACKLOG_LENGTH = 64 * 1024;
 
 export const MAX_ROOM_COUNT = 1_000;

@@ -93,7 +93,7 @@ describe("over real sockets", () => {
     let reply;
     for (let id = 1; id < HOST_MESSAGE_RATE.maxCount && reply?.type !== "presence"; id++) {
       // The heartbeats rule out the idle timeout as the cause.
-      if (id % 100 === 0) guest.socket.send('{"type":"heartbeat"}');
+      if (id % 100 === 0) guest.socket.send('{"type":"heartbeat","lastSeq":0}');
       reply = await host.request({ type: "board", id, payload }, "board", "presence");
     }
     guest.socket.terminate();

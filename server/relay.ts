@@ -54,7 +54,7 @@ export function createRelay(clock: Clock, random: RandomSource) {
     function handleMemberMessage({ room, seat }: Membership, message: ClientMessage): void {
       if (!messageLimiters[seat.role].consumeQuota(seat)) return rejectClient("tooManyMessages");
       if (!isPermitted(seat.role, message)) return rejectClient("forbidden");
-      if (message.type === "heartbeat") room.answerHeartbeat(seat);
+      if (message.type === "heartbeat") room.answerHeartbeat(seat, message.lastSeq);
       if (message.type === "leave") room.removeSeat(seat, "hostLeft");
       if (message.type === "roll" || message.type === "board") room.relayMessage(seat, message);
     }

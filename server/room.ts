@@ -3,18 +3,26 @@ import {
   RECONNECT_WINDOW_MS,
   type BoardPayload,
   type CloseReason,
+  type MessageBody,
   type PlayMessage,
+  type SessionMessage,
 } from "@/domain/live";
 
-import { Channel } from "./channel";
 import type { Connection } from "./connection";
 import { INVITATION_WINDOW_MS } from "./limits";
 import type { Seat } from "./seat";
 
+type SessionBody = MessageBody<SessionMessage>;
+
+/** Whether a later message of the same type makes `body` obsolete, so that it needs no replay. */
+function isTransient(body: SessionBody): boolean {
+  return body.type === "presence" || (body.type === "board" && !body.payload.change);
+}
+
 /** One live session. Its callers have already validated and authorized each message. */
 export class Room {
   seats: readonly Seat[] = [];
-  private readonly channel: Channel;
+  private lastSeq = 0;
   private latestBoard: BoardPayload | null = null;
   private hasHostMetGuest = false;
 
@@ -23,9 +31,7 @@ export class Room {
     private readonly host: Seat,
     private readonly clock: Clock,
     private readonly onClose: () => void,
-  ) {
-    this.channel = new Channel(clock);
-  }
+  ) {}
 
   addSeat(seat: Seat, connection: Connection): void {
     this.seats = [...this.seats, seat];
@@ -35,7 +41,8 @@ export class Room {
 
   resumeSeat(seat: Seat, connection: Connection, lastSeq: number): void {
     this.connectSeat(seat, connection);
-    this.channel.replayMessages(seat, lastSeq);
+    seat.backlog.acknowledgeMessages(lastSeq);
+    for (const text of seat.backlog.getTexts()) connection.socket.send(text);
     this.broadcastParticipants("presence", seat);
   }
 
@@ -58,7 +65,8 @@ export class Room {
     this.broadcastParticipants("leave", seat);
   }
 
-  answerHeartbeat(seat: Seat): void {
+  answerHeartbeat(seat: Seat, lastSeq: number): void {
+    seat.backlog.acknowledgeMessages(lastSeq);
     // An open socket does not prove that the host is there: a suspended app leaves it half-open.
     this.hasHostMetGuest ||=
       seat === this.host && this.seats.some((other) => other !== seat && other.connection);
@@ -70,17 +78,17 @@ export class Room {
     seat.lastId = id;
     if (type === "roll") {
       const recipients = payload.kind === "request" ? [this.host] : this.seats;
-      this.channel.sendMessage(seat, recipients, { type, payload });
+      this.sendMessage(seat, recipients, { type, payload });
     } else if (payload) {
       this.latestBoard = { name: payload.name, dice: payload.dice };
-      this.channel.sendMessage(seat, this.seats, { type, payload });
+      this.sendMessage(seat, this.seats, { type, payload });
     } else if (this.latestBoard) {
-      this.channel.sendMessage(this.host, [seat], { type, payload: this.latestBoard });
+      this.sendMessage(this.host, [seat], { type, payload: this.latestBoard });
     }
   }
 
   close(reason: CloseReason): void {
-    this.channel.sendMessage(this.host, this.seats, { type: "close", payload: { reason } });
+    this.sendMessage(this.host, this.seats, { type: "close", payload: { reason } });
     for (const seat of this.seats) seat.replaceConnection(null);
     this.onClose();
   }
@@ -97,6 +105,21 @@ export class Room {
       role,
       isConnected: connection !== null,
     }));
-    this.channel.sendMessage(subject, this.seats, { type, payload: { participants } });
+    this.sendMessage(subject, this.seats, { type, payload: { participants } });
+  }
+
+  private sendMessage(sender: Seat, recipients: readonly Seat[], body: SessionBody): void {
+    const seq = ++this.lastSeq;
+    const at = new Date(this.clock.getTime()).toISOString();
+    const text = JSON.stringify({
+      from: sender.nickname,
+      seq,
+      at,
+      ...body,
+    } satisfies SessionMessage);
+    for (const { connection, backlog } of recipients) {
+      connection?.socket.send(text);
+      if (!isTransient(body)) backlog.addMessage(seq, text);
+    }
   }
 }

@@ -1,5 +1,6 @@
 import type { Role } from "@/domain/live";
 
+import { Backlog } from "./backlog";
 import type { Connection } from "./connection";
 
 /** A participant's membership of a room, which outlives any one connection. */
@@ -7,6 +8,7 @@ export class Seat {
   connection: Connection | null = null;
   /** The highest `PlayMessage.id` that was accepted from this seat. */
   lastId = 0;
+  readonly backlog = new Backlog();
   cancelExpiry = () => {};
 
   constructor(

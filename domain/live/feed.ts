@@ -32,7 +32,7 @@ export function createFeedEntry({
   at,
 }: SessionMessage): FeedEntry | null {
   const entry = { seq, at, nickname: from, thrownDice: [], total: null };
-  if (type === "join") return { ...entry, title: "Joined" };
+  if (type === "join" && payload.participants.length > 1) return { ...entry, title: "Joined" };
   if (type === "leave") return { ...entry, title: "Left" };
   if (type === "board" && payload.change) {
     return { ...entry, title: describeChange(payload.change), total: getShownTotal(payload.dice) };

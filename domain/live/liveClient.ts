@@ -69,6 +69,7 @@ export class LiveClient {
       ? { type: "resume", code: welcome.code, token: welcome.token, lastSeq }
       : this.firstHandshake;
     this.link = new ServerLink(this.transport, this.clock, handshake, {
+      getLastSeq: () => this.lastSeq,
       onMessage: (message) => this.handleMessage(message),
       onDrop: () => this.handleDrop(),
     });

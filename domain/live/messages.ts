@@ -21,7 +21,7 @@ const clientMessageSchema = z.discriminatedUnion("type", [
     token: z.string(),
     lastSeq: counterSchema,
   }),
-  z.object({ type: z.literal("heartbeat") }),
+  z.object({ type: z.literal("heartbeat"), lastSeq: counterSchema }),
   z.object({ type: z.literal("leave") }),
   z.object({ type: z.literal("roll"), id: counterSchema, payload: rollPayloadSchema }),
   // A null payload requests the latest board.

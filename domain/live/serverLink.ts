@@ -12,7 +12,8 @@ import type { LiveTransport } from "./transport";
 const HANDSHAKE_TIMEOUT_MS = 8_000;
 const HEARTBEAT_TIMEOUT_MS = 5_000;
 
-interface LinkListener {
+interface LinkOwner {
+  getLastSeq(): number;
   onMessage(message: ServerMessage): void;
   onDrop(): void;
 }
@@ -30,7 +31,7 @@ export class ServerLink {
     private readonly transport: LiveTransport,
     private readonly clock: Clock,
     handshake: Handshake,
-    private readonly listener: LinkListener,
+    private readonly owner: LinkOwner,
   ) {
     transport.onMessage((text) => this.handleText(text));
     this.disconnect = transport.connect({
@@ -47,14 +48,14 @@ export class ServerLink {
 
   sendHeartbeat(): void {
     if (!this.isAdmitted) return;
-    this.sendMessage({ type: "heartbeat" });
+    this.sendMessage({ type: "heartbeat", lastSeq: this.owner.getLastSeq() });
     this.restartTimer(() => this.drop(), HEARTBEAT_TIMEOUT_MS);
   }
 
   /** Closes the link and reports it as dropped. */
   drop(): void {
     this.close();
-    this.listener.onDrop();
+    this.owner.onDrop();
   }
 
   close(): void {
@@ -69,7 +70,7 @@ export class ServerLink {
     if (message.type === "welcome" || message.type === "heartbeat") {
       this.restartTimer(() => this.sendHeartbeat(), HEARTBEAT_INTERVAL_MS);
     }
-    this.listener.onMessage(message);
+    this.owner.onMessage(message);
   }
 
   private restartTimer(callback: () => void, delayMs: number): void {

@@ -32,7 +32,7 @@ export function createTestRelay() {
     const client = connectClient(address);
     const scheduleHeartbeat = () =>
       clock.startTimer(() => {
-        client.send({ type: "heartbeat" });
+        client.send({ type: "heartbeat", lastSeq: 0 });
         if (client.isOpen) scheduleHeartbeat();
       }, HEARTBEAT_INTERVAL_MS);
     client.send(handshake);
