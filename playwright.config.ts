@@ -3,6 +3,8 @@ import { defineConfig } from "@playwright/test";
 import { getChromiumOptions } from "./dev/chromium";
 
 const WEB_PORT = 8173;
+/** `npm run build:test` points the app at this port. */
+const LIVE_PORT = 8174;
 
 export default defineConfig({
   testDir: "test/browser",
@@ -19,8 +21,15 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
     screenshot: "only-on-failure",
   },
-  webServer: {
-    command: `npm run -s preview -- --host 127.0.0.1 --port ${WEB_PORT}`,
-    port: WEB_PORT,
-  },
+  webServer: [
+    {
+      command: `npm run -s preview -- --host 127.0.0.1 --port ${WEB_PORT}`,
+      port: WEB_PORT,
+    },
+    {
+      command: "npm run -s server",
+      env: { HOST: "127.0.0.1", PORT: String(LIVE_PORT) },
+      url: `http://127.0.0.1:${LIVE_PORT}/health`,
+    },
+  ],
 });
