@@ -16,7 +16,11 @@ export function createUniqueNickname(text: string, takenNicknames: readonly stri
   const codePoints = [...nickname];
   for (let number = 2; takenKeys.has(nickname.toLowerCase()); number++) {
     const suffix = ` ${number}`;
-    nickname = codePoints.slice(0, MAX_NICKNAME_LENGTH - suffix.length).join("") + suffix;
+    nickname =
+      codePoints
+        .slice(0, MAX_NICKNAME_LENGTH - suffix.length)
+        .join("")
+        .trimEnd() + suffix;
   }
   return nickname;
 }

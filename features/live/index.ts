@@ -1,2 +1,10 @@
-export { LiveStoreContext, useIsLiveSessionActive, useSharedBoardId } from "./hooks/useLive";
+export { SessionForm } from "./components/SessionForm";
+export { SessionTable } from "./components/SessionTable";
+export {
+  LiveStoreContext,
+  useHasSeat,
+  useIsLiveSessionActive,
+  useSharedBoardId,
+} from "./hooks/useLive";
+export { useSessionEndToast } from "./hooks/useSessionEndToast";
 export { createLiveStore } from "./liveStore";

@@ -20,3 +20,8 @@ export function useIsLiveSessionActive(): boolean {
 export function useSharedBoardId(): string | null {
   return useLive(({ session, localBoardId }) => (isSessionActive(session) ? localBoardId : null));
 }
+
+/** True from the server's first welcome until the session ends. */
+export function useHasSeat(): boolean {
+  return useLive(({ session }) => isSessionActive(session) && session.code !== null);
+}
