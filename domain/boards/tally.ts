@@ -4,7 +4,7 @@ import type { DieSides } from "@/core/dice";
 
 import { getTotal, type Die } from "./die";
 
-export interface Subtotal {
+interface Subtotal {
   readonly sides: DieSides;
   readonly total: number;
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { renderApp } from "../support/renderApp";
@@ -13,7 +14,8 @@ async function pressButton(name) {
 
 /** The tray has two columns of 180 points. */
 async function touchSecondDie(gestureTestId) {
-  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), [{ x: 270, y: 50 }]));
+  const events = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 270, y: 50 }));
+  await act(async () => fireGestureHandler(getByGestureTestId(gestureTestId), events));
 }
 
 beforeEach(async () => {

@@ -1,7 +1,16 @@
 import { useLayoutEffect, useState } from "react";
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 import { useTheme } from "@/theme";
+
+/** The motion tokens already follow the system's setting, unless the player overrides it. */
+const TIMING_CONFIG = { easing: Easing.out(Easing.cubic), reduceMotion: ReduceMotion.Never };
 
 /**
  * Tumbles the cells at `thrownIndexes` whenever `throwKey` changes, all from one animated value.
@@ -24,7 +33,7 @@ export function useTumble(throwKey: unknown, thrownIndexes: readonly number[]) {
   useLayoutEffect(() => {
     if (tumble.durationMs === 0) return;
     progress.set(0);
-    progress.set(withTiming(1, { duration: tumble.durationMs, easing: Easing.out(Easing.cubic) }));
+    progress.set(withTiming(1, { ...TIMING_CONFIG, duration: tumble.durationMs }));
   }, [tumble, progress]);
 
   const tumblingStyle = useAnimatedStyle(() => ({

@@ -16,6 +16,15 @@ test("cells are touchable and fit the width of any tray", () => {
   fc.assert(property, { seed: 3 });
 });
 
+test("a tray scrolls only if its dice are at their smallest", () => {
+  const smallestDieSize = getTrayLayout(200, 358, 360).dieSize;
+  for (let cellCount = 1; cellCount <= 200; cellCount++) {
+    const { columnCount, cellHeight, dieSize } = getTrayLayout(cellCount, 358, 360);
+    const gridHeight = Math.ceil(cellCount / columnCount) * cellHeight;
+    expect(gridHeight <= 360 || dieSize === smallestDieSize).toBe(true);
+  }
+});
+
 test.each([
   [2, 2],
   [6, 3],

@@ -1,10 +1,12 @@
+import { greatest, range } from "d3-array";
+
+import { clampToRange } from "@/core/integerRange";
+
 /** Includes the minimum touch target of 44 points. */
 const MIN_CELL_WIDTH = 48;
-const MAX_DIE_SIZE = 132;
+const DIE_SIZE_RANGE = { min: 38, max: 128 };
 const DIE_TO_CELL_RATIO = 0.8;
-/** The type label, with the padding above and below the die. */
-const CELL_EXTRA_HEIGHT = 16;
-const MIN_COLUMN_COUNT = 2;
+const LABEL_HEIGHT = 15;
 
 export interface TrayLayout {
   readonly columnCount: number;
@@ -13,21 +15,21 @@ export interface TrayLayout {
   readonly dieSize: number;
 }
 
-function createLayout(width: number, columnCount: number): TrayLayout {
-  // Whole points, so that rounding never wraps the last cell of a row.
-  const cellWidth = Math.floor(width / columnCount);
-  const dieSize = Math.min(MAX_DIE_SIZE, Math.floor(cellWidth * DIE_TO_CELL_RATIO) - 1);
-  const cellHeight = Math.round(dieSize / DIE_TO_CELL_RATIO) + CELL_EXTRA_HEIGHT;
-  return { columnCount, cellWidth, cellHeight, dieSize };
-}
-
-/** Returns the largest cells that fit without scrolling, or else the smallest touchable ones. */
+/** Returns the largest dice that fit without scrolling, or else the smallest touchable ones. */
 export function getTrayLayout(cellCount: number, width: number, height: number): TrayLayout {
-  for (let columnCount = MIN_COLUMN_COUNT; ; columnCount++) {
-    const layout = createLayout(width, columnCount);
-    const gridHeight = Math.ceil(cellCount / columnCount) * layout.cellHeight;
-    if (gridHeight <= height || width / (columnCount + 1) < MIN_CELL_WIDTH) return layout;
+  function createLayout(columnCount: number): TrayLayout {
+    // Whole points, so that rounding never wraps the last cell of a row.
+    const cellWidth = Math.floor(width / columnCount);
+    const rowCount = Math.max(1, Math.ceil(cellCount / columnCount));
+    const availableSize = Math.min(cellWidth, height / rowCount - LABEL_HEIGHT);
+    const dieSize = clampToRange(Math.floor(availableSize * DIE_TO_CELL_RATIO), DIE_SIZE_RANGE);
+    const cellHeight = Math.floor(dieSize / DIE_TO_CELL_RATIO) + LABEL_HEIGHT;
+    return { columnCount, cellWidth, cellHeight, dieSize };
   }
+
+  // Of layouts with equal dice, the first wins: the one with the most columns.
+  const layouts = range(Math.floor(width / MIN_CELL_WIDTH), 1, -1).map(createLayout);
+  return greatest(layouts, (layout) => layout.dieSize) ?? createLayout(1);
 }
 
 /** Returns the index of the cell at a point of the grid, or -1 beside the grid. */

@@ -46,7 +46,7 @@ export function EntryCard({ title, time, dice, total, state, badge, onPress }: E
           {badge}
         </Row>
         <Column style={isUndone && styles.undoneDice}>
-          <DiceRow dice={dice} maxCount={isNarrow ? 6 : 8} />
+          <DiceRow dice={dice} maxCount={isNarrow ? 5 : 8} />
         </Column>
       </Column>
       <Text variant="figureSmall" color={color}>

@@ -46,6 +46,6 @@ export function BoardPicker({ boardId, onSwitchBoard }: BoardSwitcherProps) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: "row", alignItems: "center", marginLeft: SPACING.xxs },
-  title: { flexShrink: 1 },
+  button: { flex: 1, flexDirection: "row", alignItems: "center", gap: SPACING.xxs },
+  title: { flexShrink: 1, minWidth: 0 },
 });

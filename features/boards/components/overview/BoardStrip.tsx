@@ -35,6 +35,7 @@ export function BoardStrip({ boardId, onSwitchBoard }: BoardSwitcherProps) {
             key={id}
             label={name}
             isSelected={id === boardId}
+            style={styles.chip}
             onPress={() => onSwitchBoard(id)}
             onLayout={({ nativeEvent }) => {
               if (id === boardId) setInitialChipOffset(initialChipOffset ?? nativeEvent.layout.x);
@@ -48,5 +49,6 @@ export function BoardStrip({ boardId, onSwitchBoard }: BoardSwitcherProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
+  chip: { maxWidth: 240 },
   chips: { paddingHorizontal: SPACING.lg },
 });

@@ -27,7 +27,7 @@ export function BoardTable({ board }: { board: Board }) {
   return (
     <>
       {dice.length === 0 ? (
-        <EmptyState title="An empty table" message="Mix any of 13 types, from D2 to D100.">
+        <EmptyState title="An empty table" message="Add any mix of dice, from D2 to D100.">
           <Button icon="add" label="Add die" onPress={openAddSheet} />
         </EmptyState>
       ) : (

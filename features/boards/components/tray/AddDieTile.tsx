@@ -28,7 +28,7 @@ export function AddDieTile({ layout, cellIndex, onPress }: AddDieTileProps) {
         numberOfLines={1}
         adjustsFontSizeToFit
       >
-        Add die
+        {cellWidth < 60 ? "Add" : "Add die"}
       </Text>
     </Touchable>
   );

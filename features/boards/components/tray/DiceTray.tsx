@@ -9,7 +9,7 @@ import { DiceGrid } from "./DiceGrid";
 import type { DiceTrayProps } from "./types";
 import { getTrayLayout } from "../../logic/trayLayout";
 
-/** Fills its parent with dice that are as large as fit, and scrolls once they are at their smallest. */
+/** Fills its parent with the largest dice that fit, and scrolls once they are at their smallest. */
 export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
   const estimatedWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const { width, height, handleLayout } = useLayoutSize();
@@ -34,6 +34,7 @@ export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
       style={styles.tray}
       contentContainerStyle={styles.content}
       alwaysBounceVertical={false}
+      persistentScrollbar
       scrollEventThrottle={50}
       onLayout={handleLayout}
       // Rounded down to a row, so that scrolling renders once per row.
