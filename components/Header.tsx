@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
 
+import { useScreenSize, type TextVariant } from "@/theme";
+
 import { Column, Row } from "./Flex";
 import { IconButton } from "./IconButton";
 import { Label } from "./Label";
@@ -14,7 +16,14 @@ interface HeaderProps {
   children?: ReactNode;
 }
 
+/** A long name takes a smaller size, so that it fits between the buttons in full. */
+function chooseTitleVariant(title: string, isNarrow: boolean): TextVariant {
+  if (title.length > 24) return isNarrow ? "captionStrong" : "bodyStrong";
+  return title.length > (isNarrow ? 11 : 18) ? "heading" : "title";
+}
+
 export function Header({ overline, title, onBack, children }: HeaderProps) {
+  const { isNarrow } = useScreenSize();
   return (
     <Row>
       {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
@@ -22,7 +31,11 @@ export function Header({ overline, title, onBack, children }: HeaderProps) {
         <Label color="accent" numberOfLines={1}>
           {overline}
         </Label>
-        <Text role="heading" variant={onBack ? "title" : "display"} numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={onBack ? chooseTitleVariant(title, isNarrow) : "display"}
+          numberOfLines={3}
+        >
           {title}
         </Text>
       </Column>

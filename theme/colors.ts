@@ -66,6 +66,7 @@ export const DARK_COLORS = {
   dangerFill: "rgba(239, 111, 145, 0.12)",
   frozen: "#7FD0F7",
   frozenFill: "rgba(108, 196, 245, 0.12)",
+  accentMark: "#E8C878",
   /** Chart marks that carry no emphasis, such as failing outcomes. */
   neutralMark: "#5C6184",
   /** Heat map cells, from no chance to the highest, each with a text colour that is legible on it. */
@@ -109,11 +110,12 @@ export const LIGHT_COLORS: Colors = {
   dangerFill: "rgba(171, 31, 72, 0.08)",
   frozen: "#0F6096",
   frozenFill: "rgba(20, 111, 172, 0.1)",
-  neutralMark: "#9C8F7C",
+  accentMark: "#A3650C",
+  neutralMark: "#B0AABD",
   heat: createHeatScale(
     { text: "#5F5666", fills: ["#F1EADC"] },
     { text: "#221C2B", fills: ["#F3E0B6", "#ECD094", "#E2BC72", "#D4A553", "#C28C38"] },
-    { text: "#FFF8EA", fills: ["#9A6414", "#8D580B", "#804C03"] },
+    { text: "#FFF8EA", fills: ["#A3650C", "#985D08", "#8D5505"] },
   ),
   dice: LIGHT_DIE_COLORS,
   pip: "#FFF8EA",

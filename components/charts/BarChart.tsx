@@ -68,7 +68,7 @@ export function BarChart({
               </AxisText>
             ))}
             <Path d={layout.neutralPath} fill={colors.neutralMark} />
-            <Path d={layout.accentPath} fill={colors.accent} />
+            <Path d={layout.accentPath} fill={colors.accentMark} />
             <Path
               d={layout.markerPath}
               fill={colors.simulated}

@@ -18,6 +18,8 @@ export interface Bar {
 const MARGIN = { top: 10, right: 8, bottom: 22 };
 const AXIS_CHARACTER_WIDTH = 7;
 const MAX_BAR_WIDTH = 40;
+/** Narrower bars touch, because sub-pixel gaps would form a moiré pattern. */
+const MIN_SPACED_STEP = 4;
 const Y_TICK_COUNT = 3;
 /** Lets a bar just below a round value, such as 99.8%, have that value as its top tick. */
 const HEADROOM = 1.04;
@@ -60,7 +62,7 @@ export function layOutBarChart({
   const left = ((max(yTicks, (tick) => tick.label.length) ?? 0) + 1.5) * AXIS_CHARACTER_WIDTH;
   const right = width - MARGIN.right;
   const step = (right - left) / bars.length;
-  const barWidth = Math.min(MAX_BAR_WIDTH, step * 0.8);
+  const barWidth = step < MIN_SPACED_STEP ? step : Math.min(MAX_BAR_WIDTH, step * 0.8);
   const getCenterX = (index: number) => left + (index + 0.5) * step;
 
   const firstX = bars[0]?.x ?? 0;

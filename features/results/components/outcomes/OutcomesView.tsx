@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-import { Caption, Chip, ChipGroup, Column, LoadingCard, NoticeCard, Row } from "@/components";
+import { Caption, Chip, ChipGroup, LoadingCard, NoticeCard, Row } from "@/components";
 import type { Condition } from "@/core/conditions";
 import { MAX_ENUMERATED_OUTCOMES } from "@/core/counting";
 import type { CumulativeCounts } from "@/core/cumulativeCounts";
@@ -59,7 +59,7 @@ function FilteredOutcomes({ pool, condition, outcomeCounts, selectedTotals }: Ou
 
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap>
         <ChipGroup label="Show" options={VERDICT_OPTIONS} value={verdict} onChange={setVerdict} />
         <Chip
           role="switch"
@@ -67,11 +67,7 @@ function FilteredOutcomes({ pool, condition, outcomeCounts, selectedTotals }: Ou
           isSelected={isAnyOrder}
           onPress={() => setIsAnyOrder(!isAnyOrder)}
         />
-      </Row>
-      <Row>
-        <Column fill aria-live="polite">
-          <Caption>{list && describeList(list, isAnyOrder)}</Caption>
-        </Column>
+
         <Chip
           role="switch"
           label={`${describeTotals(selectedTotals)} only`}
@@ -79,6 +75,9 @@ function FilteredOutcomes({ pool, condition, outcomeCounts, selectedTotals }: Ou
           isSelected={isTotalFiltered}
           onPress={() => setIsTotalFiltered(!isTotalFiltered)}
         />
+        <Caption aria-live="polite" align="right" style={{ flexGrow: 1 }}>
+          {list ? describeList(list, isAnyOrder) : "Counting…"}
+        </Caption>
       </Row>
       {!list && <LoadingCard minHeight={PAGE_HEIGHT} />}
       {list?.rowCount === 0 && (

@@ -7,6 +7,8 @@ import { SummaryFigure } from "./SummaryFigure";
 import type { ExactCount } from "../../hooks/useExactCount";
 import { describeFrequency, TOO_LARGE_TITLE } from "../../logic/oddsText";
 
+const NO_BREAK_SPACE = "\u00a0";
+
 interface ExactFigureProps {
   exactCount: ExactCount;
   onCountExactly: () => void;
@@ -35,7 +37,7 @@ function CountedOdds({ odds }: { odds: Odds }) {
   const { clipboard } = useServices();
   const showToast = useToast();
   const percent = formatPercent(odds);
-  const detail = `${formatFraction(odds)} · ${describeFrequency(odds)}`;
+  const detail = `${formatFraction(odds)} · ${describeFrequency(odds).replaceAll(" ", NO_BREAK_SPACE)}`;
 
   async function copyCounts() {
     const isCopied = await clipboard.copyText(`${odds.favourable} of ${odds.outcomes}`);

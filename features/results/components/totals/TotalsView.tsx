@@ -34,7 +34,7 @@ const MODE_OPTIONS = [
 ] as const;
 
 const LEGEND: readonly LegendItem[] = [
-  { label: "Succeeds", color: "accent", mark: "bar" },
+  { label: "Succeeds", color: "accentMark", mark: "bar" },
   { label: "Fails", color: "neutralMark", mark: "bar" },
   { label: "Simulated", color: "simulated", mark: "dot" },
 ];
@@ -99,7 +99,7 @@ export function TotalsView({ pool, data, selection }: TotalsViewProps) {
         figures={[
           { label: "Mean", value: formatDecimal(mean) },
           { label: "Median", value: formatDecimal(mean) },
-          { label: "Std deviation", value: formatDecimal(standardDeviation) },
+          { label: "Std dev", value: formatDecimal(standardDeviation) },
           { label: "Range", value: formatRange(range) },
         ]}
       />

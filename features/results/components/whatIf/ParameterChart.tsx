@@ -68,7 +68,7 @@ export function ParameterChart({ parameter, onApply }: ParameterChartProps) {
           <Row justify="space-between">
             <ChartLegend
               items={[
-                { label: `${goalPercent}% or more`, color: "accent", mark: "bar" },
+                { label: `${goalPercent}% or more`, color: "accentMark", mark: "bar" },
                 { label: "Less", color: "neutralMark", mark: "bar" },
               ]}
             />
