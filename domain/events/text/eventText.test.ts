@@ -69,6 +69,7 @@ describe("parseEventText", () => {
     [{ name: "\ufffdp\ufffde" }, 1, "UTF-8"],
     [{ pool: "" }, 2, "at least one die"],
     [{ pool: "2d5" }, 2, "d2, d3, d4, d6"],
+    [{ pool: "2d6+3 d20" }, 2, "bonus or penalty"],
     [{ pool: "2d6-1" }, 2, "bonus or penalty"],
     [{ pool: "2d6 - 1d4" }, 2, "“-” is not a die"],
     [{ pool: "1.5d6" }, 2, "is not a die"],

@@ -15,10 +15,14 @@ export function parsePoolText(text: string): ParsedValue<Pool> {
   return message ? { messages: [message] } : { value: normalizePool(entries.value) };
 }
 
-/** Joins the parts of each term first, so that "3 × D6, d 20" gives "3d6" and "d20". */
+/**
+ * Joins the parts of each term first, so that "3 × D6, d 20" gives "3d6" and "d20". The 3 in
+ * "2d6+3 d20" is a modifier and not a count, so it stays a term of its own.
+ */
 function splitPoolTerms(text: string): string[] {
   return text
     .replace(/\s+/g, " ")
+    .replace(/(\+\d+) (?=d)/gi, "$1,")
     .replace(/\b(?:(\d+) ?[x×]? ?)?d ?(\d+)/gi, "$1d$2")
     .split(/[ ,+]/)
     .filter((term) => term !== "");
