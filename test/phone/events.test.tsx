@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
 import { EXAMPLE_EVENTS } from "@/domain/events";
@@ -33,7 +33,8 @@ test("an event that is built by tapping runs with the chance that the editor sho
   await pressControl("1k", "radio");
   expect(await screen.findByText("Exact 2.78% · 6 of 216 outcomes")).toBeOnTheScreen();
 
-  await pressControl("Run");
+  // Synchronous, so that the run updates the screen only while `findByText` waits.
+  fireEvent.press(screen.getByRole("button", { name: "Run" }));
 
   await screen.findByText(/^95%: /);
   expect(screen.getByTestId("exact-summary")).toHaveTextContent(/2\.78%/);
