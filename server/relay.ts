@@ -1,15 +1,15 @@
 import type { Clock } from "@/core/clock";
 import type { RandomSource } from "@/core/random";
-import { parseClientMessage, type ClientMessage, type ErrorReason } from "@/domain/live";
+import type { ClientMessage, ErrorReason } from "@/domain/live";
 
+import { isPermitted, parseClientMessage } from "./clientMessages";
 import { Connection, type ClientSocket } from "./connection";
 import { GUEST_MESSAGE_RATE, HOST_MESSAGE_RATE, MAX_CONNECTIONS_PER_ADDRESS } from "./limits";
-import { isPermitted } from "./permissions";
 import { RateLimiter } from "./rateLimiter";
 import { RoomRegistry, type Membership } from "./roomRegistry";
 import type { Seat } from "./seat";
 
-export interface SocketHandler {
+interface SocketHandler {
   /** `text` is null for a binary frame. */
   handleFrame(text: string | null): void;
   handleClose(): void;

@@ -11,7 +11,7 @@ import { CODE_LENGTH } from "./sessionCode";
 
 const counterSchema = z.int().check(z.nonnegative());
 
-const clientMessageSchema = z.discriminatedUnion("type", [
+export const clientMessageSchema = z.discriminatedUnion("type", [
   // Any string passes as a code or nickname here, because each has its own error reply.
   z.object({ type: z.literal("start"), nickname: z.optional(z.string()) }),
   z.object({ type: z.literal("join"), code: z.string(), nickname: z.string() }),
@@ -93,12 +93,9 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** Returns undefined if `text` is not a valid message. */
-export function parseClientMessage(text: string): ClientMessage | undefined {
-  return clientMessageSchema.safeParse(parseJson(text)).data;
+/** Returns a function that parses a frame's text, or returns undefined if it fails `schema`. */
+export function createMessageParser<Message>(schema: z.ZodMiniType<Message>) {
+  return (text: string): Message | undefined => schema.safeParse(parseJson(text)).data;
 }
 
-/** Returns undefined if `text` is not a valid message. */
-export function parseServerMessage(text: string): ServerMessage | undefined {
-  return serverMessageSchema.safeParse(parseJson(text)).data;
-}
+export const parseServerMessage = createMessageParser(serverMessageSchema);

@@ -1,4 +1,14 @@
-import type { ClientMessage, Role } from "@/domain/live";
+import * as z from "zod/mini";
+
+import {
+  clientMessageSchema,
+  createMessageParser,
+  type ClientMessage,
+  type Role,
+} from "@/domain/live";
+
+/** Compiled, because the interpreted schema costs more than the JSON work on a large board. */
+export const parseClientMessage = createMessageParser(z.compile(clientMessageSchema));
 
 /** Whether a participant may send `message`. Only the host publishes, and only guests request. */
 export function isPermitted(role: Role, message: ClientMessage): boolean {
