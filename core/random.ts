@@ -9,7 +9,7 @@ const TOTAL_BIT_COUNT = 15;
 /** Marks a rejected draw in a table for `addTableDraws`. */
 export const REJECTED_ENTRY = 1 << TOTAL_BIT_COUNT;
 
-/** Draws from this limit up are rejected: past the last multiple of `bound`, they would be biased. */
+/** Draws from the last multiple of `bound` up are rejected, since they would favour low values. */
 export function getAcceptLimit(bound: number): number {
   return DRAW_RANGE - (DRAW_RANGE % bound);
 }
@@ -47,18 +47,22 @@ export class RandomSource {
    */
   addTableDraws(totals: Uint16Array, table: Uint16Array, drawCount: number): void {
     const { draws } = this;
+    // Without a JIT, each read of a typed array's length is a call.
+    const bufferLength = draws.length;
+    const totalCount = totals.length;
     let { nextIndex } = this;
-    for (let index = 0; index < totals.length; index++) {
+    for (let index = 0; index < totalCount; index++) {
       let total = totals[index] ?? 0;
       let missingCount = drawCount;
-      while (missingCount > 0) {
-        if (nextIndex + missingCount > draws.length) {
+      for (;;) {
+        if (nextIndex + missingCount > bufferLength) {
           this.refillBuffer();
           nextIndex = 0;
         }
         // This loop has no branch: rejections add up in the high bits and are then drawn again.
         const endIndex = nextIndex + missingCount;
         for (; nextIndex < endIndex; nextIndex++) total += table[draws[nextIndex] ?? 0] ?? 0;
+        if (total < REJECTED_ENTRY) break;
         missingCount = total >> TOTAL_BIT_COUNT;
         total -= missingCount << TOTAL_BIT_COUNT;
       }

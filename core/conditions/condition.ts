@@ -37,7 +37,8 @@ export function getClauseError({ kind, values }: Clause): string | null {
     if (fields.length === 0) return `${kind} takes no numbers`;
     const range = minValueCount < fields.length ? `${minValueCount} to ` : "";
     const example = fields.slice(0, minValueCount).map((field) => field.defaultValue);
-    return `${kind} takes ${range}${formatQuantity(fields.length, "number")}, as in “${kind} ${example.join(" ")}”`;
+    const quantity = formatQuantity(fields.length, "number");
+    return `${kind} takes ${range}${quantity}, as in “${kind} ${example.join(" ")}”`;
   }
   for (const [index, field] of fields.slice(0, values.length).entries()) {
     if (parseIntegerInRange(String(values[index]), field) === null) {

@@ -10,7 +10,7 @@ export interface Verdict {
 export const HOLDS: Verdict = { holds: true, isSaturated: false };
 export const FAILS: Verdict = { holds: false, isSaturated: false };
 export const HOLDS_SATURATED: Verdict = { holds: true, isSaturated: true };
-export const FAILS_SATURATED: Verdict = { holds: false, isSaturated: true };
+const FAILS_SATURATED: Verdict = { holds: false, isSaturated: true };
 
 export function getVerdict(holds: boolean, isSaturated: boolean): Verdict {
   if (holds) return isSaturated ? HOLDS_SATURATED : HOLDS;

@@ -26,7 +26,7 @@ export class PathCounter {
     private readonly budget: Budget,
   ) {}
 
-  /** From the counted outcomes that follow each node of the next layer, derives those of `layer`. */
+  /** Counts the outcomes that follow each node of `layer`, given those of the next layer. */
   *countSuffixes(
     { band, nodes }: StateLayer,
     nextSuffixes: NodeCounts,
@@ -54,7 +54,7 @@ export class PathCounter {
     return suffixes;
   }
 
-  /** From the partial rolls that reach each node of `layer`, derives those of the next layer. */
+  /** Counts the partial rolls that reach each node of the next layer, given those of `layer`. */
   *countPrefixes(
     { band, nodes }: StateLayer,
     prefixes: NodeCounts,

@@ -2,8 +2,9 @@ import { countDice, getMaxTotal, type Pool } from "../dice";
 import type { Task } from "../scheduler";
 import type { Budget } from "./budget";
 import { countFaces, getSmallerDice, type FaceBand } from "./faceBands";
+import type { StateNode } from "./layerBuilder";
 import { addScaledPolynomial, convolveWithDie, type Polynomial } from "./polynomial";
-import type { StateGraph, StateNode } from "./stateGraph";
+import type { StateGraph } from "./stateGraph";
 import { countTotals } from "./totals";
 import { createWaysLookup } from "./ways";
 

@@ -1,7 +1,7 @@
 /** Returns the ways to choose `count` of `dieCount` dice and give each one of `faceCount` faces. */
 type WaysLookup = (dieCount: number, count: number, faceCount: number) => bigint;
 
-/** The lookup computes each row of C(dieCount, count) · faceCount^count only as far as it is read. */
+/** Each row of C(dieCount, count) · faceCount^count is computed only as far as it is read. */
 export function createWaysLookup(): WaysLookup {
   const rowsByFaceCount: bigint[][][] = [];
   return (dieCount, count, faceCount) => {
