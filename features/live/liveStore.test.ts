@@ -47,6 +47,31 @@ describe("playing", () => {
     ]);
   });
 
+  test.each([
+    { type: "rollSort" },
+    { type: "rollNext" },
+    { type: "rollDice", dieIds: [0, 1] },
+    { type: "add", sides: 100, count: 197 },
+    { type: "remove", dieIds: [0] },
+    { type: "remove", dieIds: [0, 1, 2] },
+  ])("the command %j of the host is mirrored to a guest", async (command) => {
+    const { guest, runHostCommand, getHostDice } = await startTestSession();
+
+    runHostCommand(command);
+
+    expect(guest.getFeedLines()).toHaveLength(1);
+    expect(guest.getSession().board.dice).toEqual(getHostDice());
+  });
+
+  test("renaming the shared board reaches a guest", async () => {
+    const { guest, hostBoards, boardId, deliverMessages } = await startTestSession();
+
+    hostBoards.renameBoard(boardId, "Crypt");
+    deliverMessages();
+
+    expect(guest.getSession().board.name).toBe("Crypt");
+  });
+
   test("a roll on another board of the host is not shared", async () => {
     const { guest, hostBoards, deliverMessages } = await startTestSession();
     const expectedSession = guest.getSession();

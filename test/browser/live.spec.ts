@@ -92,6 +92,29 @@ test.describe("with a host and a guest", () => {
     }
   });
 
+  test("Share live is not offered during a session", async ({ page }) => {
+    await getButton(page, "Edit board").click();
+
+    await expect(getButton(page, "Live session")).toBeVisible();
+    await expect(getButton(page, "Share live")).toBeHidden();
+  });
+
+  test("deleting the shared board asks first, and ends the session", async ({
+    page,
+    guestPage,
+  }) => {
+    await getButton(page, "Edit board").click();
+    await expect(getButton(page, "Undo")).toBeVisible();
+    await getButton(page, "Back").click();
+    await getButton(page, "Options for Dungeon").click();
+    await getButton(page, "Delete").click();
+    await expect(page.getByText("This also ends the live session")).toBeVisible();
+
+    await getButton(page, "Delete board").click();
+
+    await expect(guestPage.getByText("The host closed the session.")).toBeVisible();
+  });
+
   test("a session has no serious accessibility fault on a small phone", async ({ guestPage }) => {
     await guestPage.setViewportSize({ width: 320, height: 568 });
     await getButton(guestPage, "Roll all").click({ clickCount: 4 });

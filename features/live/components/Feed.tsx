@@ -14,7 +14,7 @@ export function Feed() {
   const feed = useLive((state) => state.session.feed);
   if (feed.length === 0) {
     return (
-      <Card fill gap="xs" justify="center">
+      <Card fill gap="xs" justify="center" style={styles.card}>
         <Text variant="bodyStrong" align="center">
           Send the code to your friends
         </Text>
