@@ -11,6 +11,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { Platform } from "react-native";
 
+import { useSessionEndToast } from "@/features/live";
 import { ROLL_STACK_PATHS } from "@/screens/rollRoutes";
 import type { TabParams } from "@/screens/routes";
 import { SIMULATE_STACK_PATHS } from "@/screens/simulateRoutes";
@@ -44,6 +45,7 @@ const HOME_STATE = { routes: [{ name: "Roll" }] };
 
 /** With `shouldStartAtHome`, a browser's URL does not choose the first screen. */
 export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolean }) {
+  useSessionEndToast();
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {

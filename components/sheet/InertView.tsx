@@ -1,5 +1,7 @@
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+
+import { useKeyboardFocusProps } from "./useKeyboardFocusProps";
 
 interface InertViewProps {
   isInert: boolean;
@@ -12,7 +14,7 @@ export function InertView({ isInert, children }: InertViewProps) {
     <View
       collapsable={false}
       aria-hidden={isInert}
-      {...(Platform.OS === "web" && { inert: isInert })}
+      {...useKeyboardFocusProps(isInert)}
       style={[StyleSheet.absoluteFill, isInert ? styles.inert : styles.interactive]}
     >
       {children}

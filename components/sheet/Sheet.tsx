@@ -4,6 +4,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, useContext, useEffect, useId, useRef, type PropsWithChildren } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -23,6 +24,7 @@ export function Sheet(props: SheetProps) {
   const { motion } = useTheme();
   const { top } = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const navigation = useNavigation();
   const sheetId = useId();
   const modalRef = useRef<BottomSheetModal>(null);
   // Unlike `modalRef`, this stays set after the sheet unmounts.
@@ -35,6 +37,9 @@ export function Sheet(props: SheetProps) {
     modalRef.current?.present();
     return registerSheet(sheetId);
   }, [registerSheet, sheetId]);
+
+  // A screen in another tab stays mounted, but its sheet must not stay on top.
+  useEffect(() => navigation.addListener("blur", props.onClose), [navigation, props.onClose]);
 
   const renderLayer = useCallback(
     ({ children }: PropsWithChildren) => <SheetLayer sheetId={sheetId}>{children}</SheetLayer>,

@@ -1,15 +1,7 @@
 import { useEffect } from "react";
 
-/** Closes the top sheet on Escape, and returns keyboard focus to the control that opened it. */
+/** Closes the top sheet on Escape. */
 export function useSheetKeys(isTopSheet: boolean, onClose: () => void): void {
-  useEffect(() => {
-    const opener = document.activeElement;
-    return () => {
-      // The opener stays inert until the next render.
-      if (opener instanceof HTMLElement) requestAnimationFrame(() => restoreFocus(opener));
-    };
-  }, []);
-
   useEffect(() => {
     if (!isTopSheet) return;
     const handleKeyDown = ({ key }: KeyboardEvent) => {
@@ -19,10 +11,4 @@ export function useSheetKeys(isTopSheet: boolean, onClose: () => void): void {
     document.addEventListener("keydown", handleKeyDown, true);
     return () => document.removeEventListener("keydown", handleKeyDown, true);
   }, [isTopSheet, onClose]);
-}
-
-function restoreFocus(opener: HTMLElement): void {
-  const { activeElement, body } = document;
-  const isFocusLost = activeElement === body || activeElement?.closest("[inert]");
-  if (isFocusLost) opener.focus({ preventScroll: true });
 }

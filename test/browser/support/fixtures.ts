@@ -3,16 +3,33 @@ import { test as baseTest, expect } from "@playwright/test";
 import { createSampleStorage } from "@/dev/sampleStorage";
 import { createSeededBytes } from "@/dev/standIns/seededBytes";
 
+import { APP_ORIGIN, LIVE_ORIGIN } from "./origins";
+
 export { expect };
 
-/** Every browser test also fails on a console error, a console warning or an uncaught exception. */
+/**
+ * Returns a list that collects the context's uncaught exceptions, console errors and warnings, and
+ * its connections to anything but the app's origin and the live server.
+ */
+export function monitorContext(context) {
+  const problems = [];
+  function checkUrl(url) {
+    const isOwnOrigin = [APP_ORIGIN, LIVE_ORIGIN].includes(new URL(url).origin);
+    if (!isOwnOrigin) problems.push(`Request to a third party: ${url}`);
+  }
+  context.on("request", (request) => checkUrl(request.url()));
+  context.on("page", (page) => page.on("websocket", (socket) => checkUrl(socket.url())));
+  context.on("weberror", (webError) => problems.push(webError.error().message));
+  context.on("console", (message) => {
+    if (["error", "warning"].includes(message.type())) problems.push(message.text());
+  });
+  return problems;
+}
+
+/** Every browser test also fails if `monitorContext` reports a problem. */
 export const test = baseTest.extend({
   context: async ({ context }, runTest) => {
-    const problems = [];
-    context.on("weberror", (webError) => problems.push(webError.error().message));
-    context.on("console", (message) => {
-      if (["error", "warning"].includes(message.type())) problems.push(message.text());
-    });
+    const problems = monitorContext(context);
     await runTest(context);
     expect(problems).toEqual([]);
   },
