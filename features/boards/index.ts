@@ -3,7 +3,6 @@ export { BoardHistory } from "./components/history/BoardHistory";
 export { BoardList } from "./components/list/BoardList";
 export { CreateBoardButton } from "./components/list/CreateBoardButton";
 export { BoardOverview } from "./components/overview/BoardOverview";
-export { TotalCard } from "./components/overview/TotalCard";
 export { TotalFigure } from "./components/overview/TotalFigure";
 export { BoardTable } from "./components/table/BoardTable";
 export { RollDock } from "./components/table/RollDock";

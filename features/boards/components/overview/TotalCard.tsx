@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Caption, Card, Column, Icon, Row, Text, Touchable, useSurfaceStyles } from "@/components";
+import { Caption, Column, Icon, Row, Text, Touchable, useSurfaceStyles } from "@/components";
 import { formatInteger } from "@/core/format";
 import { getSubtotals, tallyFaces, type Die } from "@/domain/boards";
 import { SPACING } from "@/theme";
@@ -26,14 +26,18 @@ function listDetails(dice: readonly Die[]): { label: string; value: number }[] {
 
 interface TotalCardProps {
   dice: readonly Die[];
-  onOpenTally?: () => void;
+  onOpenTally: () => void;
 }
 
 export function TotalCard({ dice, onOpenTally }: TotalCardProps) {
   const surfaces = useSurfaceStyles();
   const details = listDetails(dice);
-  const content = (
-    <>
+  return (
+    <Touchable
+      {...getTotalButtonProps(dice)}
+      style={[surfaces.card, styles.card]}
+      onPress={onOpenTally}
+    >
       <TotalFigure dice={dice} variant="hero" />
       <Column fill>
         {details.length > MAX_DETAIL_COUNT ? (
@@ -48,17 +52,6 @@ export function TotalCard({ dice, onOpenTally }: TotalCardProps) {
           </Row>
         )}
       </Column>
-    </>
-  );
-
-  if (!onOpenTally) return <Card style={styles.card}>{content}</Card>;
-  return (
-    <Touchable
-      {...getTotalButtonProps(dice)}
-      style={[surfaces.card, styles.card]}
-      onPress={onOpenTally}
-    >
-      {content}
       <Icon name="chevron-forward" size={16} color="textSecondary" />
     </Touchable>
   );
