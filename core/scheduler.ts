@@ -16,7 +16,7 @@ export interface Scheduler {
   ): () => void;
 }
 
-const SLICE_DURATION_MS = 8;
+export const SLICE_DURATION_MS = 8;
 
 /** Advances one task until `deadline`. */
 type SliceRunner = (deadline: number) => void;
@@ -65,7 +65,7 @@ export function createScheduler(clock: Clock): Scheduler {
   };
 }
 
-/** Runs `task` to completion without slicing. For commands, benchmarks and tests, not screens. */
+/** Runs `task` to completion without slicing. A screen uses it only for small, bounded inputs. */
 export function runTaskSync<Result>(task: Task<Result, unknown>): Result {
   let step = task.next();
   while (!step.done) step = task.next();

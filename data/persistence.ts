@@ -25,7 +25,7 @@ export function createPersistence(keyValueStorage: KeyValueStorage, clock: Clock
   const queue = new SaveQueue(clock, status);
   return {
     status,
-    rollLog: new RollLog(storage, queue),
+    rollLog: new RollLog(storage, queue, clock),
     syncCollection: (codec, binding) => syncCollection(storage, queue, codec, binding),
     measureUnreadValues: () => storage.measureUnreadValues(),
     retryFailedReads: () => storage.retryFailedReads(),

@@ -1,8 +1,12 @@
+import { difference } from "d3-array";
+
+import type { Clock } from "@/core/clock";
 import type { RollRecord } from "@/domain/boards";
 
 import { packRollRecord, unpackRollPage } from "./rollPageCodec";
 import type { SaveQueue } from "./saveQueue";
 import { getCollectionPrefix } from "./storageKeys";
+import { createTimeSlicer } from "./timeSlicer";
 import type { VersionedStorage } from "./versionedStorage";
 
 /** A page of at least this many characters takes no more records. */
@@ -29,6 +33,7 @@ export class RollLog {
   constructor(
     private readonly storage: VersionedStorage,
     private readonly queue: SaveQueue,
+    private readonly clock: Clock,
   ) {
     storage.subscribeToStaleKeys(KEY_PREFIX, (keySuffix) => {
       const [boardId = ""] = keySuffix.split(":");
@@ -52,21 +57,26 @@ export class RollLog {
     this.enqueueChanges(boardId, { shouldClear: true, records: [] });
   }
 
-  /** Returns a board's records, oldest first, including the unsaved ones. */
-  readRecords(boardId: string): Promise<RollRecord[]> {
-    return this.queue.runExclusive(async () => {
-      const pages: RollRecord[][] = [];
-      for (const pageIndex of await this.listPageIndexes(boardId)) {
-        const page = await this.storage.readValue(
-          getBoardPrefix(boardId) + pageIndex,
-          unpackRollPage,
-        );
-        if (page.status === "found") pages.push(page.value);
+  /** Returns the records of each board in turn, oldest first, including the unsaved ones. */
+  async readRecords(...boardIds: string[]): Promise<RollRecord[]> {
+    const pauseAfterSlice = createTimeSlicer(this.clock);
+    const pages: RollRecord[][] = [];
+    for (const boardId of boardIds) {
+      // Only the last page can grow, so the others are read without holding up saves.
+      const fullPageIndexes = (await this.listPageIndexes(boardId)).slice(0, -1);
+      for (const pageIndex of fullPageIndexes) {
+        pages.push(await this.readPage(boardId, pageIndex));
+        await pauseAfterSlice();
       }
-      const changes = this.unsavedChangesByBoardId.get(boardId);
-      const savedRecords = changes?.shouldClear ? [] : pages.flat();
-      return savedRecords.concat(changes?.records ?? []);
-    });
+      await this.queue.runExclusive(async () => {
+        for (const pageIndex of difference(await this.listPageIndexes(boardId), fullPageIndexes)) {
+          pages.push(await this.readPage(boardId, pageIndex));
+        }
+        pages.push([...(this.unsavedChangesByBoardId.get(boardId)?.records ?? [])]);
+      });
+      await pauseAfterSlice();
+    }
+    return pages.flat();
   }
 
   /** Reports the id of each board whose log changes. Returns an unsubscribe function. */
@@ -94,6 +104,12 @@ export class RollLog {
   private async listPageIndexes(boardId: string): Promise<number[]> {
     const suffixes = await this.storage.listKeySuffixes(getBoardPrefix(boardId));
     return suffixes.map(Number).sort((a, b) => a - b);
+  }
+
+  private async readPage(boardId: string, pageIndex: number): Promise<RollRecord[]> {
+    if (this.unsavedChangesByBoardId.get(boardId)?.shouldClear) return [];
+    const page = await this.storage.readValue(getBoardPrefix(boardId) + pageIndex, unpackRollPage);
+    return page.status === "found" ? page.value : [];
   }
 
   private async removePages(boardId: string): Promise<void> {

@@ -9,18 +9,18 @@ export const MAX_CONTENT_WIDTH = 560;
 
 export const FULL_MOTION = {
   isReduced: false,
-  fastMs: 120,
-  normalMs: 220,
-  slowMs: 360,
+  sheetMs: 220,
   pressScale: 0.985,
+  /** The state from which a thrown die settles. */
+  tumble: { durationMs: 360, degrees: -300, scale: 0.6, opacity: 1 },
 };
 
 export type Motion = typeof FULL_MOTION;
 
+/** Nothing moves. A thrown die fades in, so that a repeated value still shows as a roll. */
 export const REDUCED_MOTION: Motion = {
   isReduced: true,
-  fastMs: 0,
-  normalMs: 0,
-  slowMs: 0,
+  sheetMs: 0,
   pressScale: 1,
+  tumble: { durationMs: 220, degrees: 0, scale: 1, opacity: 0.2 },
 };

@@ -7,6 +7,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, useContext, useEffect, useId, useRef, type PropsWithChildren } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { ReduceMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createThemedStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING, useTheme } from "@/theme";
@@ -62,7 +63,9 @@ export function Sheet(props: SheetProps) {
       stackBehavior="push"
       topInset={top + SPACING.lg}
       style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
-      animationConfigs={{ duration: motion.normalMs }}
+      animationConfigs={{ duration: motion.sheetMs }}
+      // The motion tokens already follow the system, unless the player overrides it.
+      overrideReduceMotion={ReduceMotion.Never}
       keyboardBlurBehavior="restore"
       // Over-drag pads the sheet below the screen, and a browser scrolls there on focus.
       enableOverDrag={false}

@@ -18,18 +18,16 @@ function incrementCount(frequencies: Map<number, number>, value: number): Map<nu
   return frequencies.set(value, (frequencies.get(value) ?? 0) + 1);
 }
 
-export function* tallyRolls(logs: readonly (readonly RollRecord[])[]): Task<RollTally> {
+export function* tallyRolls(records: readonly RollRecord[]): Task<RollTally> {
   const totals = new Map<number, number>();
   const facesBySides = new Map<DieSides, Map<number, number>>();
   let dieCount = 0;
-  for (const records of logs) {
-    for (const { total, dice } of records) {
-      incrementCount(totals, total);
-      for (const { sides, value, isThrown } of dice) {
-        if (isThrown)
-          facesBySides.set(sides, incrementCount(facesBySides.get(sides) ?? new Map(), value));
-        if (++dieCount % DICE_PER_YIELD === 0) yield;
-      }
+  for (const { total, dice } of records) {
+    incrementCount(totals, total);
+    for (const { sides, value, isThrown } of dice) {
+      if (isThrown)
+        facesBySides.set(sides, incrementCount(facesBySides.get(sides) ?? new Map(), value));
+      if (++dieCount % DICE_PER_YIELD === 0) yield;
     }
   }
   return { totals, facesBySides };

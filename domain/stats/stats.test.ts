@@ -12,12 +12,12 @@ const RECORD = {
 };
 
 test("a held die is not counted by face", () => {
-  const { facesBySides } = runTaskSync(tallyRolls([[RECORD]]));
+  const { facesBySides } = runTaskSync(tallyRolls([RECORD]));
   expect([...facesBySides.get(6)]).toEqual([[6, 1]]);
 });
 
-test("the totals of several logs are added up", () => {
-  const { totals } = runTaskSync(tallyRolls([[RECORD, RECORD], [RECORD]]));
+test("each record counts once for its total", () => {
+  const { totals } = runTaskSync(tallyRolls([RECORD, RECORD, RECORD]));
   expect([...totals]).toEqual([[10, 3]]);
 });
 

@@ -9,3 +9,4 @@ export { RollDock } from "./components/table/RollDock";
 export { DiceTray } from "./components/tray/DiceTray";
 export { useBoardCommand, useShowRefusal } from "./hooks/useBoardCommand";
 export { BoardsStoreContext, useBoards, useCurrentBoard } from "./hooks/useBoards";
+export { useRollLogs } from "./hooks/useRollLogs";

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useState } from "react";
 import {
   Easing,
+  interpolate,
   ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
@@ -17,7 +18,7 @@ const TIMING_CONFIG = { easing: Easing.out(Easing.cubic), reduceMotion: ReduceMo
  * Returns a function that gives the animated style of a cell.
  */
 export function useTumble(throwKey: unknown, thrownIndexes: readonly number[]) {
-  const { motion } = useTheme();
+  const { durationMs, degrees, scale, opacity } = useTheme().motion.tumble;
   const progress = useSharedValue(1);
   const [tumble, setTumble] = useState({
     throwKey,
@@ -27,7 +28,7 @@ export function useTumble(throwKey: unknown, thrownIndexes: readonly number[]) {
   });
   if (tumble.throwKey !== throwKey) {
     const indexes = new Set(thrownIndexes);
-    setTumble({ throwKey, durationMs: motion.slowMs, indexes, previousIndexes: tumble.indexes });
+    setTumble({ throwKey, durationMs, indexes, previousIndexes: tumble.indexes });
   }
 
   useLayoutEffect(() => {
@@ -37,13 +38,17 @@ export function useTumble(throwKey: unknown, thrownIndexes: readonly number[]) {
   }, [tumble, progress]);
 
   const tumblingStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(progress.get(), [0, 1], [opacity, 1]),
     transform: [
-      { rotate: `${(progress.get() - 1) * 300}deg` },
-      { scale: 0.6 + 0.4 * progress.get() },
+      { rotate: `${interpolate(progress.get(), [0, 1], [degrees, 0])}deg` },
+      { scale: interpolate(progress.get(), [0, 1], [scale, 1]) },
     ],
   }));
   // A view keeps the last frame of a detached animated style, so an interrupted tumble is reset.
-  const restingStyle = useAnimatedStyle(() => ({ transform: [{ rotate: "0deg" }, { scale: 1 }] }));
+  const restingStyle = useAnimatedStyle(() => ({
+    opacity: 1,
+    transform: [{ rotate: "0deg" }, { scale: 1 }],
+  }));
 
   return (cellIndex: number) => {
     if (tumble.indexes.has(cellIndex)) return tumblingStyle;

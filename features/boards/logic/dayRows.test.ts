@@ -1,8 +1,11 @@
+import { runTaskSync } from "@/core/scheduler";
+
 import { createDayRows } from "./dayRows";
 
 /** Returns each heading as "<day of month>: <entry count>", and each entry as its index. */
 function summarizeRows(...localTimes) {
-  return createDayRows(localTimes.map((time) => ({ at: Date.parse(time) }))).map((row) =>
+  const entries = localTimes.map((time) => ({ at: Date.parse(time) }));
+  return runTaskSync(createDayRows(entries)).map((row) =>
     row.type === "entry"
       ? row.entryIndex
       : `${new Date(row.startTime).getDate()}: ${row.entryCount}`,

@@ -1,5 +1,9 @@
 import dayjs from "dayjs";
 
+import type { Task } from "@/core/scheduler";
+
+const ENTRIES_PER_YIELD = 2000;
+
 interface DayHeadingRow {
   readonly type: "heading";
   readonly startTime: number;
@@ -11,12 +15,14 @@ export type DayRow<Entry> =
   DayHeadingRow | { readonly type: "entry"; readonly entry: Entry; readonly entryIndex: number };
 
 /** Turns `entries`, oldest first, into list rows, newest first, with a heading above each day. */
-export function createDayRows<Entry extends { at: number }>(
+export function* createDayRows<Entry extends { at: number }>(
   entries: readonly Entry[],
-): DayRow<Entry>[] {
+): Task<DayRow<Entry>[]> {
   const rows: DayRow<Entry>[] = [];
   let heading: DayHeadingRow | undefined;
-  for (const [entryIndex, entry] of [...entries.entries()].reverse()) {
+  let entryIndex = entries.length;
+  for (const entry of [...entries].reverse()) {
+    if (--entryIndex % ENTRIES_PER_YIELD === 0) yield;
     // Comparing with the day's bounds needs one date object per day, rather than one per entry.
     if (!heading || entry.at < heading.startTime || entry.at > heading.endTime) {
       const startTime = dayjs(entry.at).startOf("day").valueOf();

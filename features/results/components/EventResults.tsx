@@ -60,7 +60,7 @@ function EventRun({ event, isFocused, exactCount, onCountExactly, onOpenWhatIf }
   const simulation = useStore(simulationStore, ({ run }) =>
     run.status === "done" ? run.result : undefined,
   );
-  const totalsData = useTotalsData(event, exactCount.status === "counted", simulation);
+  const totalsData = useTotalsData(event, exactCount.status, simulation);
   const totalsSelection = useTotalsSelection(event);
   useRecordResult(event, simulation, exactCount.odds);
 

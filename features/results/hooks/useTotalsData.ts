@@ -6,6 +6,7 @@ import type { Pool } from "@/core/dice";
 import type { SimulationResult } from "@/core/simulation";
 import { useTask } from "@/services";
 
+import type { ExactCount } from "./useExactCount";
 import type { TotalsData } from "../logic/totalsChart";
 
 function* accumulateOutcomes(pool: Pool) {
@@ -29,7 +30,7 @@ function* accumulateSimulation(simulation: SimulationResult | undefined) {
 /** Returns the series of the totals chart. Each appears as soon as it has been computed. */
 export function useTotalsData(
   { pool, condition }: CountQuery,
-  isExact: boolean,
+  countStatus: ExactCount["status"],
   simulation: SimulationResult | undefined,
 ): TotalsData | undefined {
   const outcomeCounts = useTask(useCallback(() => accumulateOutcomes(pool), [pool])).result;
@@ -37,12 +38,14 @@ export function useTotalsData(
     () => accumulateFavourable({ pool, condition }),
     [pool, condition],
   );
-  const favourableCounts = useTask(isExact ? createSplitTask : null).result;
+  const split = useTask(countStatus === "counted" ? createSplitTask : null);
+  const favourableCounts = split.result;
+  const isCountingSplit = countStatus === "counting" || split.status === "running";
   const simulated = useTask(
     useCallback(() => accumulateSimulation(simulation), [simulation]),
   ).result;
   return useMemo(
-    () => outcomeCounts && { outcomeCounts, favourableCounts, simulated },
-    [outcomeCounts, favourableCounts, simulated],
+    () => outcomeCounts && { outcomeCounts, favourableCounts, isCountingSplit, simulated },
+    [outcomeCounts, favourableCounts, isCountingSplit, simulated],
   );
 }

@@ -10,6 +10,7 @@ export interface TotalsData {
   readonly outcomeCounts: CumulativeCounts;
   /** Absent if the successes were not counted exactly. */
   readonly favourableCounts?: CumulativeCounts;
+  readonly isCountingSplit: boolean;
   /** Absent until a simulation completes. */
   readonly simulated?: {
     readonly trialCounts: CumulativeCounts;
@@ -82,4 +83,16 @@ export function describeSlice({ chance, favourableCount, simulated }: TotalsSlic
     exactLine,
     `Simulated: ${trialCount === allTrialCount ? "every trial" : formatPercent(simulated.chance)}`,
   ];
+}
+
+/** Returns a note for a chart whose split into successes and failures is not exact. */
+export function describeSplitSource({
+  favourableCounts,
+  isCountingSplit,
+  simulated,
+}: TotalsData): string | null {
+  if (favourableCounts) return null;
+  if (simulated)
+    return "Bar heights are exact. The split into successes and failures is simulated.";
+  return isCountingSplit ? null : "Successes appear in the bars when a run completes.";
 }

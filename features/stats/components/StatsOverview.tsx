@@ -4,10 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 import { Caption, EmptyState, LoadingCard, SegmentedControl } from "@/components";
 import { formatQuantity } from "@/core/format";
 import { findCurrentBoard } from "@/domain/boards";
-import { useBoards } from "@/features/boards";
+import { tallyRolls, type RollTally } from "@/domain/stats";
+import { useBoards, useRollLogs } from "@/features/boards";
 
 import { TallyCharts } from "./TallyCharts";
-import { useRollTally } from "../hooks/useRollTally";
 
 export function StatsOverview({ isFocused }: { isFocused: boolean }) {
   // The id and name alone, so that a roll does not render this tab again.
@@ -22,7 +22,7 @@ export function StatsOverview({ isFocused }: { isFocused: boolean }) {
   const boardIds = useBoards(
     useShallow(({ boards }) => (scopedBoard ? [scopedBoard.id] : Object.keys(boards))),
   );
-  const tally = useRollTally(boardIds, isFocused);
+  const tally = useRollLogs(boardIds, tallyRolls, isFocused);
 
   return (
     <>
@@ -40,11 +40,25 @@ export function StatsOverview({ isFocused }: { isFocused: boolean }) {
           ? (scopedBoard?.name ?? formatQuantity(boardIds.length, "board"))
           : "Open a board to see its own stats"}
       </Caption>
-      {!tally && <LoadingCard />}
-      {tally?.totals.size === 0 && (
-        <EmptyState title="Roll to see stats" message="Totals and faces are counted as you play." />
-      )}
-      {tally && tally.totals.size > 0 && <TallyCharts tally={tally} />}
+      <StatsContent tally={tally} />
     </>
   );
+}
+
+function StatsContent({ tally }: { tally: RollTally | "loading" | "failed" }) {
+  if (tally === "loading") return <LoadingCard />;
+  if (tally === "failed") {
+    return (
+      <EmptyState
+        title="The rolls could not be read"
+        message="Nothing was deleted. Open Stats again to retry."
+      />
+    );
+  }
+  if (tally.totals.size === 0) {
+    return (
+      <EmptyState title="Roll to see stats" message="Totals and faces are counted as you play." />
+    );
+  }
+  return <TallyCharts tally={tally} />;
 }

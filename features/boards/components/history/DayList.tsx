@@ -7,15 +7,14 @@ import { formatQuantity } from "@/core/format";
 import { SPACING } from "@/theme";
 
 import { useCurrentTime } from "../../hooks/useCurrentTime";
-import { createDayRows, type DayRow } from "../../logic/dayRows";
+import type { DayRow } from "../../logic/dayRows";
 import { formatDay } from "../../logic/timeText";
 
 /** Rows that stay visible above the entry that the list scrolls to. */
 const LEADING_ROW_COUNT = 2;
 
 interface DayListProps<Entry> {
-  /** Oldest first. */
-  entries: readonly Entry[];
+  rows: readonly DayRow<Entry>[];
   entryNoun: string;
   /** The list scrolls to this entry when it opens, and whenever the index changes. */
   scrollTargetIndex?: number;
@@ -23,11 +22,10 @@ interface DayListProps<Entry> {
 }
 
 /** Lists entries newest first, under a heading for each day. */
-export function DayList<Entry extends { at: number }>(props: DayListProps<Entry>) {
-  const { entries, entryNoun, scrollTargetIndex, renderEntry } = props;
+export function DayList<Entry>(props: DayListProps<Entry>) {
+  const { rows, entryNoun, scrollTargetIndex, renderEntry } = props;
   const currentTime = useCurrentTime();
   const listRef = useRef<FlashListRef<DayRow<Entry>>>(null);
-  const rows = createDayRows(entries);
   const targetRowIndex = rows.findIndex(
     (row) => row.type === "entry" && row.entryIndex === scrollTargetIndex,
   );

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { Badge, Button, ConfirmSheet, EmptyState, Row, Text } from "@/components";
@@ -10,7 +10,8 @@ import { useTheme } from "@/theme";
 import { DayList } from "./DayList";
 import { EntryCard } from "./EntryCard";
 import { RollSheet } from "./RollSheet";
-import { useRollRecords } from "../../hooks/useRollRecords";
+import { useRollLogs } from "../../hooks/useRollLogs";
+import { createDayRows } from "../../logic/dayRows";
 
 function describeThrow({ dice }: RollRecord): string {
   const thrownCount = dice.filter((die) => die.isThrown).length;
@@ -18,19 +19,24 @@ function describeThrow({ dice }: RollRecord): string {
   return thrownCount === dice.length ? allDice : `${thrownCount} of ${allDice}`;
 }
 
+function* groupRollsByDay(records: readonly RollRecord[]) {
+  return { rollCount: records.length, rows: yield* createDayRows(records) };
+}
+
 export function RollsView({ boardId }: { boardId: string }) {
   const { colors } = useTheme();
   const { rollLog } = useServices().persistence;
-  const records = useRollRecords(boardId);
+  const boardIds = useMemo(() => [boardId], [boardId]);
+  const log = useRollLogs(boardIds, groupRollsByDay);
   const [openRecord, setOpenRecord] = useState<RollRecord | null>(null);
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
 
-  if (records === "loading") {
+  if (log === "loading") {
     return (
       <ActivityIndicator aria-label="Loading rolls" color={colors.accent} style={{ flex: 1 }} />
     );
   }
-  if (records === "failed") {
+  if (log === "failed") {
     return (
       <EmptyState
         title="The rolls could not be read"
@@ -38,7 +44,7 @@ export function RollsView({ boardId }: { boardId: string }) {
       />
     );
   }
-  if (records.length === 0) {
+  if (log.rollCount === 0) {
     return (
       <EmptyState
         title="No rolls yet"
@@ -47,7 +53,7 @@ export function RollsView({ boardId }: { boardId: string }) {
     );
   }
 
-  const rollQuantity = formatQuantity(records.length, "roll");
+  const rollQuantity = formatQuantity(log.rollCount, "roll");
   return (
     <>
       <Row wrap justify="space-between">
@@ -59,7 +65,7 @@ export function RollsView({ boardId }: { boardId: string }) {
         />
       </Row>
       <DayList
-        entries={records}
+        rows={log.rows}
         entryNoun="roll"
         renderEntry={(record) => (
           <EntryCard

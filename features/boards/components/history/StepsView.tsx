@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { runTaskSync } from "@/core/scheduler";
 import type { Board } from "@/domain/boards";
 
 import { DayList } from "./DayList";
@@ -7,6 +8,7 @@ import type { EntryState } from "./EntryCard";
 import { StepRow } from "./StepRow";
 import { StepSlider } from "./StepSlider";
 import { useHistoryTravel } from "../../hooks/useHistoryTravel";
+import { createDayRows } from "../../logic/dayRows";
 
 function getStepState(stepIndex: number, historyIndex: number): EntryState {
   if (stepIndex === historyIndex) return "current";
@@ -28,7 +30,7 @@ export function StepsView({ board }: { board: Board }) {
     <>
       <StepSlider board={board} onTravel={travelAndScroll} />
       <DayList
-        entries={history}
+        rows={runTaskSync(createDayRows(history))}
         entryNoun="step"
         scrollTargetIndex={scrollTargetIndex}
         renderEntry={(snapshot, stepIndex) => (

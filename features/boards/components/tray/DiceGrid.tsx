@@ -2,8 +2,8 @@ import { useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
-import type { IntegerRange } from "@/core/integerRange";
-import { findNextDie } from "@/domain/boards";
+import { isInRange, type IntegerRange } from "@/core/integerRange";
+import { findNextDie, type Die } from "@/domain/boards";
 
 import { DieCell } from "./DieCell";
 import type { DiceTrayProps } from "./types";
@@ -11,17 +11,20 @@ import { useCellGesture } from "../../hooks/useCellGesture";
 import { useTumble } from "../../hooks/useTumble";
 import type { TrayLayout } from "../../logic/trayLayout";
 
+const NO_DICE: readonly Die[] = [];
+
 interface DiceGridProps extends Omit<DiceTrayProps, "onAddDie"> {
   layout: TrayLayout;
   visibleIndexes: IntegerRange;
 }
 
-/** Dice that are scrolled out of view do not tumble, and update after the visible ones paint. */
+/** Dice that are out of view do not tumble, and mount or update after the visible ones paint. */
 export function DiceGrid(props: DiceGridProps) {
   const { dice, thrownDieIds, layout, visibleIndexes, onPressDie, onDieAction } = props;
-  const deferredDice = useDeferredValue(dice);
+  const deferredDice = useDeferredValue(dice, NO_DICE);
+  const mountedDice = dice.slice(0, Math.max(visibleIndexes.max + 1, deferredDice.length));
   const nextDie = dice.length > 1 ? findNextDie(dice) : undefined;
-  const isVisible = (index: number) => index >= visibleIndexes.min && index <= visibleIndexes.max;
+  const isVisible = (index: number) => isInRange(index, visibleIndexes);
   const getTumbleStyle = useTumble(
     thrownDieIds,
     dice.flatMap((die, index) => (isVisible(index) && thrownDieIds?.has(die.id) ? index : [])),
@@ -35,7 +38,7 @@ export function DiceGrid(props: DiceGridProps) {
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View collapsable={false} style={styles.grid}>
-        {dice.map((die, index) => (
+        {mountedDice.map((die, index) => (
           <DieCell
             key={index}
             die={isVisible(index) ? die : (deferredDice[index] ?? die)}

@@ -20,6 +20,7 @@ import { getPoolStatistics } from "@/core/poolStatistics";
 import type { TotalsSelection } from "../../hooks/useTotalsSelection";
 import {
   describeSlice,
+  describeSplitSource,
   describeTotals,
   getSuccessChance,
   measureSlice,
@@ -64,6 +65,7 @@ export function TotalsView({ pool, data, selection }: TotalsViewProps) {
   const [mode, setMode] = useState<TotalsMode>("exactly");
   const chart = useMemo(() => createChart(data, bins, mode), [data, bins, mode]);
   const selectedSlice = measureSlice(data, selectedBin, mode);
+  const splitNote = describeSplitSource(data);
   const { range, mean, standardDeviation } = getPoolStatistics(pool);
 
   return (
@@ -80,12 +82,7 @@ export function TotalsView({ pool, data, selection }: TotalsViewProps) {
           <ChartLegend items={LEGEND} />
           <ZoomButtons zoom={selection.zoom} />
         </Row>
-        {!data.favourableCounts && (
-          <Caption>
-            Bar heights are exact. The split into successes and failures{" "}
-            {data.simulated ? "is simulated." : "appears when a run completes."}
-          </Caption>
-        )}
+        {splitNote !== null && <Caption>{splitNote}</Caption>}
       </Card>
       <ChartReadout
         itemName="total"
