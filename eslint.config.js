@@ -44,7 +44,7 @@ function restrictImports(files, pattern) {
 }
 
 module.exports = defineConfig([
-  { ignores: ["dist", "dist-bundles", "test-results", "**/.expo"] },
+  { ignores: ["dist", "dist-*", "test-results", "**/.expo"] },
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],

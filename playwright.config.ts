@@ -1,10 +1,10 @@
 import { defineConfig } from "@playwright/test";
 
 import { getChromiumOptions } from "./dev/chromium";
+import { APP_ORIGIN, LIVE_ORIGIN } from "./test/browser/support/origins";
 
-const WEB_PORT = 8173;
-/** `npm run build:test` points the app at this port. */
-const LIVE_PORT = 8174;
+const appUrl = new URL(APP_ORIGIN);
+const liveUrl = new URL(LIVE_ORIGIN);
 
 export default defineConfig({
   testDir: "test/browser",
@@ -15,7 +15,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: "list",
   use: {
-    baseURL: `http://127.0.0.1:${WEB_PORT}`,
+    baseURL: APP_ORIGIN,
     viewport: { width: 390, height: 844 },
     actionTimeout: 15_000,
     launchOptions: getChromiumOptions(),
@@ -23,13 +23,13 @@ export default defineConfig({
   },
   webServer: [
     {
-      command: `npm run -s preview -- --host 127.0.0.1 --port ${WEB_PORT}`,
-      port: WEB_PORT,
+      command: `sirv dist-test --single --quiet --host ${appUrl.hostname} --port ${appUrl.port}`,
+      url: APP_ORIGIN,
     },
     {
       command: "npm run -s server",
-      env: { HOST: "127.0.0.1", PORT: String(LIVE_PORT) },
-      url: `http://127.0.0.1:${LIVE_PORT}/health`,
+      env: { HOST: liveUrl.hostname, PORT: liveUrl.port },
+      url: `http://${liveUrl.host}/health`,
     },
   ],
 });

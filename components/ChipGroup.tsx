@@ -1,21 +1,7 @@
 import { ScrollView } from "react-native";
 
-import { Chip } from "./Chip";
 import { Row } from "./Flex";
-
-export interface Option<Value> {
-  readonly value: Value;
-  readonly label: string;
-  readonly isDisabled?: boolean;
-}
-
-export interface OptionGroupProps<Value> {
-  /** The accessible name of the group. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value | null;
-  onChange: (value: Value) => void;
-}
+import { OptionChips, type OptionGroupProps } from "./OptionChips";
 
 interface ChipGroupProps<Value> extends OptionGroupProps<Value> {
   /** Keeps the chips on one line that scrolls sideways. By default they wrap. */
@@ -24,10 +10,8 @@ interface ChipGroupProps<Value> extends OptionGroupProps<Value> {
 
 export function ChipGroup<Value>({
   label,
-  options,
-  value,
   isScrollable = false,
-  onChange,
+  ...optionProps
 }: ChipGroupProps<Value>) {
   const chips = (
     <Row
@@ -36,15 +20,7 @@ export function ChipGroup<Value>({
       aria-label={label}
       style={{ flexShrink: isScrollable ? 0 : 1 }}
     >
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          disabled={option.isDisabled}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
+      <OptionChips {...optionProps} />
     </Row>
   );
   if (!isScrollable) return chips;

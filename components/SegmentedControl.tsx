@@ -2,30 +2,15 @@ import { View } from "react-native";
 
 import { createThemedStyles, RADIUS, SPACING } from "@/theme";
 
-import { Chip } from "./Chip";
-import type { OptionGroupProps } from "./ChipGroup";
+import { OptionChips, type OptionGroupProps } from "./OptionChips";
 
-export function SegmentedControl<Value>({
-  label,
-  options,
-  value,
-  onChange,
-}: OptionGroupProps<Value>) {
+export function SegmentedControl<Value>({ label, ...optionProps }: OptionGroupProps<Value>) {
   const styles = useStyles();
   // Four labels fit a small phone only if each segment is as wide as its text.
-  const flexBasis = options.length < 4 ? 0 : "auto";
+  const flexBasis = optionProps.options.length < 4 ? 0 : "auto";
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.label}
-          isSelected={option.value === value}
-          disabled={option.isDisabled}
-          onPress={() => onChange(option.value)}
-          style={[styles.segment, { flexBasis }]}
-        />
-      ))}
+      <OptionChips {...optionProps} chipStyle={[styles.segment, { flexBasis }]} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ export { Badge } from "./Badge";
 export { Button } from "./Button";
 export { Card } from "./Card";
 export { Chip } from "./Chip";
-export { ChipGroup, type Option } from "./ChipGroup";
+export { ChipGroup } from "./ChipGroup";
 export { EmptyState } from "./EmptyState";
 export { FieldError } from "./FieldError";
 export { Column, Row } from "./Flex";

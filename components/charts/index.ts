@@ -1,5 +1,4 @@
 export { BarChart } from "./BarChart";
-export type { Bar } from "./barChartLayout";
 export { createChanceScale, getMaxExponent } from "./chanceScale";
 export { ChartLegend, type LegendItem } from "./ChartLegend";
 export { ChartReadout } from "./ChartReadout";

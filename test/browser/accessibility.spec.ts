@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { listSeriousViolations } from "./support/axe";
 import { expect, test } from "./support/fixtures";
 import { openScene, SCENES } from "./support/scenes";
 
@@ -7,13 +6,6 @@ const VARIANTS = [
   { theme: "dark", viewport: { width: 390, height: 844 } },
   { theme: "light", viewport: { width: 320, height: 568 } },
 ];
-
-async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === "serious" || impact === "critical")
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`));
-}
 
 for (const { theme, viewport } of VARIANTS) {
   test.describe(`${theme} theme at ${viewport.width}×${viewport.height}`, () => {

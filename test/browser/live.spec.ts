@@ -1,5 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
-
+import { listSeriousViolations } from "./support/axe";
 import { getBoardTotal, getDice, readDice } from "./support/boards";
 import { expect, getButton, getTextbox, openTab } from "./support/fixtures";
 import {
@@ -21,11 +20,6 @@ async function expectSameRoll(host, guest, expectedTitle, options) {
     await expect(entry).toHaveText(new RegExp(`\\d\\d:\\d\\d:\\d\\d${total}$`));
   }
   await expect.poll(() => readDice(guest)).toEqual(await readDice(host));
-}
-
-async function findSeriousFaults(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
 }
 
 test.describe("with a host and a guest", () => {
@@ -120,7 +114,7 @@ test.describe("with a host and a guest", () => {
     await getButton(guestPage, "Roll all").click({ clickCount: 4 });
     await expect(getBoardTotal(guestPage)).toHaveText(/\d/);
 
-    expect(await findSeriousFaults(guestPage)).toEqual([]);
+    expect(await listSeriousViolations(guestPage)).toEqual([]);
   });
 });
 
