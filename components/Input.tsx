@@ -34,7 +34,7 @@ export function Input({ label, isInvalid = false, style, ...props }: InputProps)
       keyboardAppearance={isDark ? "dark" : "light"}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[styles.input, style, isInvalid && styles.invalid]}
+      style={[styles.input, props.value === "" && styles.empty, style, isInvalid && styles.invalid]}
     />
   );
 }
@@ -67,6 +67,7 @@ const useStyles = createThemedStyles((colors) => ({
     fontFamily: TYPOGRAPHY.bodyStrong.fontFamily,
     fontSize: TYPOGRAPHY.heading.fontSize,
   },
+  empty: { fontFamily: TYPOGRAPHY.body.fontFamily },
   integer: { width: 76, paddingHorizontal: SPACING.xs, textAlign: "center" },
   invalid: { borderColor: colors.danger },
 }));

@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   // The scroll indicator belongs in the screen's margin, not over the cards.
-  scroll: { flex: 1, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.sm },
-  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  scroll: { flex: 1, marginHorizontal: -SPACING.lg, marginBottom: -SPACING.xs },
+  scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
 });

@@ -48,9 +48,9 @@ export function formatPercent({ favourable, outcomes }: Odds): string {
 
 /** Formats 1/p, such as "6", "2.7" or "10⁴⁰⁰". `favourable` must be positive. */
 export function formatReciprocal({ favourable, outcomes }: Odds): string {
-  if (outcomes < 100n * favourable) {
+  if (outcomes < 100n * favourable && outcomes % favourable !== 0n) {
     const decimals = outcomes < 2n * favourable ? 2 : 1;
-    return String(Number(divideCounts(outcomes, favourable).toFixed(decimals)));
+    return divideCounts(outcomes, favourable).toFixed(decimals);
   }
   return formatCount((2n * outcomes + favourable) / (2n * favourable));
 }

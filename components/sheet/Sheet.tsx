@@ -125,6 +125,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.elevated,
+    // The library animates a sheet's height more slowly than its position. This fills the gap.
+    boxShadow: `0 120px 0 ${colors.elevated}`,
   },
   handle: {
     alignSelf: "center",

@@ -10,7 +10,7 @@ export function describeFrequency(odds: Odds): string {
   if (odds.favourable === 0n) return "Never succeeds";
   if (odds.favourable === odds.outcomes) return "Always succeeds";
   const reciprocal = formatReciprocal(odds);
-  if (reciprocal !== "1") return `1 in ${reciprocal}`;
+  if (reciprocal !== "1.00") return `1 in ${reciprocal}`;
   return `Fails 1 in ${formatReciprocal({ ...odds, favourable: odds.outcomes - odds.favourable })}`;
 }
 

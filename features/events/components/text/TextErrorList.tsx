@@ -18,7 +18,9 @@ export function TextErrorList({ text, errors }: TextErrorListProps) {
       <Column role="list" aria-label="Errors" aria-live="polite" gap="md">
         {errors.slice(0, MAX_SHOWN_ERROR_COUNT).map(({ line, message }, index) => (
           <Column key={index} role="listitem" accessible gap="xxs">
-            {line !== null && (
+            {line === null ? (
+              <Label color="danger">Whole text</Label>
+            ) : (
               <Row>
                 <Label color="danger">Line {line}</Label>
                 <Caption numberOfLines={1} style={{ flex: 1 }}>

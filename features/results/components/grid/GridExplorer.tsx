@@ -77,7 +77,13 @@ export function GridExplorer({
   return (
     <>
       <Card gap="sm" padding="md">
-        <Caption>{describeGrid(level)}</Caption>
+        <Row>
+          <Caption style={{ flex: 1 }}>
+            {describeGrid(level)}
+            {zoom.canZoomOut && ". Drag to move."}
+          </Caption>
+          <ZoomButtons zoom={zoom} />
+        </Row>
         <HeatGrid
           label="Grid of outcomes"
           cells={cells}
@@ -97,19 +103,16 @@ export function GridExplorer({
         outcomeCounts={outcomeCounts}
         onOpen={() => onOpenCell(cellIndex)}
       />
-      <Row gap="xs" justify={zoom.canZoomIn || zoom.canZoomOut ? "space-between" : "center"}>
-        <Row gap="xs">
-          {stepButtons.map(({ icon, label, targetIndex }) => (
-            <IconButton
-              key={label}
-              icon={icon}
-              label={label}
-              disabled={targetIndex < 0 || targetIndex >= cellCount}
-              onPress={() => stepToCell(targetIndex)}
-            />
-          ))}
-        </Row>
-        <ZoomButtons zoom={zoom} />
+      <Row justify="center">
+        {stepButtons.map(({ icon, label, targetIndex }) => (
+          <IconButton
+            key={label}
+            icon={icon}
+            label={label}
+            disabled={targetIndex < 0 || targetIndex >= cellCount}
+            onPress={() => stepToCell(targetIndex)}
+          />
+        ))}
       </Row>
     </>
   );
