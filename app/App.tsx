@@ -4,7 +4,7 @@ import { useEffect } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
-import { ICON_FONT, SheetProvider, ToastProvider } from "@/components";
+import { ICON_FONT, SheetProvider, TapGuardProvider, ToastProvider } from "@/components";
 import { SettingsThemeProvider } from "@/features/settings";
 import type { PlatformServices } from "@/services";
 import { TEXT_FONTS } from "@/theme";
@@ -30,22 +30,24 @@ export function App({ services }: { services: PlatformServices }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeProviders runtime={runtime}>
           <SettingsThemeProvider>
-            <ToastProvider>
-              <SheetProvider>
-                {status === "ready" ? (
-                  <ErrorBoundary>
-                    {(hasRecovered) => <RootNavigator shouldStartAtHome={hasRecovered} />}
-                  </ErrorBoundary>
-                ) : (
-                  <FailureScreen
-                    title="Storage could not be opened"
-                    message="Nothing was changed. Check that this device has free space and allows storage."
-                    actionLabel="Try again"
-                    onAction={retryLoading}
-                  />
-                )}
-              </SheetProvider>
-            </ToastProvider>
+            <TapGuardProvider>
+              <ToastProvider>
+                <SheetProvider>
+                  {status === "ready" ? (
+                    <ErrorBoundary>
+                      {(hasRecovered) => <RootNavigator shouldStartAtHome={hasRecovered} />}
+                    </ErrorBoundary>
+                  ) : (
+                    <FailureScreen
+                      title="Storage could not be opened"
+                      message="Nothing was changed. Check that this device has free space and allows storage."
+                      actionLabel="Try again"
+                      onAction={retryLoading}
+                    />
+                  )}
+                </SheetProvider>
+              </ToastProvider>
+            </TapGuardProvider>
           </SettingsThemeProvider>
         </RuntimeProviders>
       </SafeAreaProvider>

@@ -25,6 +25,9 @@ export function Chip({ label, isSelected, style, ...props }: ChipProps) {
         variant="captionStrong"
         color={isSelected ? "accent" : "textSecondary"}
         align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
         style={styles.label}
       >
         {label}
@@ -35,5 +38,5 @@ export function Chip({ label, isSelected, style, ...props }: ChipProps) {
 
 const styles = StyleSheet.create({
   chip: { maxWidth: "100%", paddingHorizontal: SPACING.md, borderColor: "transparent" },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentPropsWithRef, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -24,15 +24,14 @@ export function Screen({ children }: { children: ReactNode }) {
 }
 
 /** The scrolling part of a screen, between its header and its gold button. */
-export function ScreenScrollView({ children }: { children: ReactNode }) {
+export function ScreenScrollView(props: ComponentPropsWithRef<typeof ScrollView>) {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       style={styles.scroll}
       contentContainerStyle={styles.scrollContent}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 

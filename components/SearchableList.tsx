@@ -23,7 +23,12 @@ function normalizeSearchText(text: string): string {
     .trim();
 }
 
-export function SearchableList<Item extends { id: string }>({
+/** Lists `items`, most recent first. A new first item resets the search and the scroll position. */
+export function SearchableList<Item extends { id: string }>(props: SearchableListProps<Item>) {
+  return <FilteredList key={props.items[0]?.id} {...props} />;
+}
+
+function FilteredList<Item extends { id: string }>({
   searchLabel,
   items,
   getSearchText,

@@ -8,6 +8,8 @@ import { Text } from "./Text";
 import { useAnnouncement } from "./useAnnouncement";
 
 const TOAST_DURATION_MS = 2800;
+/** Keeps the title and the buttons of a screen's header visible. */
+const HEADER_CLEARANCE = 66;
 
 const ToastContext = createContext<(message: string) => void>(() => {
   throw new Error("ToastContext has no provider above this component");
@@ -30,7 +32,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <View role="status" aria-live="polite" style={[styles.region, { top: top + SPACING.md }]}>
+      <View
+        role="status"
+        aria-live="polite"
+        style={[styles.region, { top: top + HEADER_CLEARANCE }]}
+      >
         {toast && (
           <View style={styles.toast}>
             <Text variant="bodyStrong" align="center">

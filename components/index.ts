@@ -25,6 +25,7 @@ export { Sheet } from "./sheet/Sheet";
 export { SheetProvider } from "./sheet/SheetProvider";
 export { Stepper } from "./Stepper";
 export { useSurfaceStyles } from "./surfaceStyles";
+export { TapGuardProvider, useTapGuard } from "./TapGuardProvider";
 export { Text } from "./Text";
 export { TextField } from "./TextField";
 export { ToastProvider, useToast } from "./ToastProvider";

@@ -39,7 +39,13 @@ export function BoardScreen({ navigation, route }: RollScreenProps<"Board">) {
       </BoardOverview>
       <PinnedOdds board={board} />
       <BoardTable key={boardId} board={board} />
-      {isPinSheetOpen && <PinEventSheet board={board} onClose={() => setIsPinSheetOpen(false)} />}
+      {isPinSheetOpen && (
+        <PinEventSheet
+          board={board}
+          onCreateEvent={() => navigation.navigate("Simulate")}
+          onClose={() => setIsPinSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,11 +11,13 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect } from "react";
 import { Platform } from "react-native";
 
-import { useSessionEndToast } from "@/features/live";
+import { useTapGuard } from "@/components";
+import { useIsLiveSessionActive, useSessionEndToast } from "@/features/live";
 import { ROLL_STACK_PATHS } from "@/screens/rollRoutes";
 import type { TabParams } from "@/screens/routes";
 import { SIMULATE_STACK_PATHS } from "@/screens/simulateRoutes";
 import { StatsScreen } from "@/screens/StatsScreen";
+import { useUnloadPrompt } from "@/screens/unsavedChanges/useUnloadPrompt";
 import { useTheme } from "@/theme";
 
 import { RollStack } from "./RollStack";
@@ -46,6 +48,8 @@ const HOME_STATE = { routes: [{ name: "Roll" }] };
 /** With `shouldStartAtHome`, a browser's URL does not choose the first screen. */
 export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolean }) {
   useSessionEndToast();
+  useUnloadPrompt(useIsLiveSessionActive());
+  const guardLastTap = useTapGuard();
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
   const theme = {
@@ -62,6 +66,7 @@ export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolea
       initialState={shouldStartAtHome ? HOME_STATE : undefined}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
+      onStateChange={guardLastTap}
     >
       <StatusBar style={isDark ? "light" : "dark"} />
       <Tabs.Navigator

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import { getFocusedRouteNameFromRoute, type Route } from "@react-navigation/native";
 import { View } from "react-native";
 
 import { Icon, Text, Touchable, type IconName } from "@/components";
@@ -12,6 +13,8 @@ const TAB_ICONS: Record<keyof TabParams, IconName> = {
   Simulate: "flask",
 };
 
+const ROLLING_SCREENS = ["Board", "Live"];
+
 /** The part of the Roll button that lies within the bar. */
 const EMBEDDED_HEIGHT = 40;
 
@@ -20,7 +23,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { isShort } = useScreenSize();
   const rollSize = isShort ? 46 : 56;
 
-  function selectTab({ key, name }: { key: string; name: string }) {
+  function selectTab(route: Route<string>, isSelected: boolean) {
+    // Roll all is just above the Roll tab, and missing it must not leave the dice.
+    if (isSelected && ROLLING_SCREENS.includes(getFocusedRouteNameFromRoute(route) ?? "")) return;
+    const { key, name } = route;
     // A stack listens to this event, and returns to its list when its tab is pressed again.
     const event = navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(name);
@@ -56,7 +62,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                 aria-label={route.name}
                 aria-selected={isSelected}
                 style={styles.tab}
-                onPress={() => selectTab(route)}
+                onPress={() => selectTab(route, isSelected)}
               >
                 <View style={[styles.icon, iconStyle]}>
                   <Icon

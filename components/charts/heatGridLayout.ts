@@ -40,7 +40,7 @@ export function layOutHeatGrid(
   const left = hasHeaders ? ROW_HEADER_WIDTH : 0;
   const top = hasHeaders ? COLUMN_HEADER_HEIGHT : 0;
   const cellWidth = (width - left) / getRangeSize(columns);
-  const maxHeight = Math.min(MAX_GRID_HEIGHT, 0.9 * (width - left));
+  const maxHeight = Math.min(MAX_GRID_HEIGHT, 0.86 * (width - left));
   const cellHeight = Math.min(
     maxHeight / getRangeSize(rows),
     MAX_CELL_HEIGHT,

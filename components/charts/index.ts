@@ -5,4 +5,5 @@ export { ChartReadout } from "./ChartReadout";
 export { FigureCard } from "./FigureCard";
 export { HeatGrid } from "./HeatGrid";
 export type { GridPosition, GridViewport, HeatCells } from "./heatGridLayout";
+export { HeatLegend } from "./HeatLegend";
 export { ZoomButtons, type ZoomControls } from "./ZoomButtons";

@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
-import { createContext, useCallback, useState, type ReactNode } from "react";
+import { createContext, useCallback, useLayoutEffect, useState, type ReactNode } from "react";
 
+import { useTapGuard } from "../TapGuardProvider";
 import { InertView } from "./InertView";
 
 export const TopSheetIdContext = createContext<string | undefined>(undefined);
@@ -17,6 +18,8 @@ export function SheetProvider({ children }: { children: ReactNode }) {
     setOpenSheetIds((ids) => [...ids, sheetId]);
     return () => setOpenSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
+  const guardLastTap = useTapGuard();
+  useLayoutEffect(guardLastTap, [guardLastTap, openSheetIds]);
 
   return (
     <RegisterSheetContext value={registerSheet}>

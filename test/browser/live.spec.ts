@@ -50,10 +50,18 @@ test.describe("with a host and a guest", () => {
     page,
     guestPage,
   }) => {
-    await getButton(page, "Edit board").click();
+    await getButton(page, "Open board").click();
     await getButton(page, "Undo").click();
 
     await expect(getFeedEntries(guestPage).filter({ hasText: "Host · Undo" })).toBeVisible();
+  });
+
+  test("the host freezes a die on the Live screen", async ({ page, guestPage }) => {
+    await getButton(page, "Roll all").click();
+    await page.getByRole("switch", { name: "Freeze mode" }).click();
+    await getDice(page).first().click();
+
+    await expect(getDice(guestPage).first()).toHaveAccessibleName(/, frozen$/);
   });
 
   test("the session goes on while the host is on another tab", async ({ page, guestPage }) => {
@@ -87,7 +95,7 @@ test.describe("with a host and a guest", () => {
   });
 
   test("Share live is not offered during a session", async ({ page }) => {
-    await getButton(page, "Edit board").click();
+    await getButton(page, "Open board").click();
 
     await expect(getButton(page, "Live session")).toBeVisible();
     await expect(getButton(page, "Share live")).toBeHidden();
@@ -97,7 +105,7 @@ test.describe("with a host and a guest", () => {
     page,
     guestPage,
   }) => {
-    await getButton(page, "Edit board").click();
+    await getButton(page, "Open board").click();
     await expect(getButton(page, "Undo")).toBeVisible();
     await getButton(page, "Back").click();
     await getButton(page, "Options for Dungeon").click();

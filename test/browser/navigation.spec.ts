@@ -1,6 +1,7 @@
 import { test as unmonitoredTest } from "@playwright/test";
 
-import { expect, getButton, getRadio, openTab, test } from "./support/fixtures";
+import { getBoardTotal } from "./support/boards";
+import { expect, getButton, getRadio, getTextbox, openTab, test } from "./support/fixtures";
 import { openScene } from "./support/scenes";
 
 const getHeading = (page, name) => page.getByRole("heading", { name, exact: true });
@@ -60,4 +61,43 @@ unmonitoredTest("a render error offers a way back, and the boards are intact", a
   await getButton(page, "Back to boards").click();
 
   await expect(page.getByRole("button", { name: /Last total/ })).toHaveCount(3);
+});
+
+test("pressing the Roll tab on a board stays on the board", async ({ page }) => {
+  await openScene(page, "Board");
+  await openTab(page, "Roll");
+  await getButton(page, "History").click();
+  await expect(getHeading(page, "History")).toBeVisible();
+});
+
+test("the second tap of a double tap on Freeze does not reach Roll all", async ({ page }) => {
+  await openScene(page, "Tally", { settings: { motion: "reduced" } });
+  const totalText = await getBoardTotal(page).innerText();
+  await getButton(page, "Freeze").hover();
+  // Holds the guard's timeout, so that the result does not depend on the machine's speed.
+  await page.evaluate(() => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, delayMs) =>
+      startTimer(callback, delayMs >= 300 ? 60_000 : delayMs);
+  });
+
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect(getButton(page, "Roll all")).toBeVisible();
+  }
+
+  await getButton(page, "History").click();
+  await expect(getButton(page, /, current$/)).toHaveAccessibleName(
+    new RegExp(`^Freeze.*total ${totalText}`),
+  );
+});
+
+test("a duplicate is in view, although the list was searched", async ({ page }) => {
+  await openScene(page, "Events");
+  await getTextbox(page, "Search events").fill("Full house");
+  await getButton(page, "Options for Full house").click();
+  await getButton(page, "Duplicate").click();
+  await expect(getButton(page, /^Full house copy/)).toBeInViewport();
+  await expect(getTextbox(page, "Search events")).toHaveValue("");
 });

@@ -46,3 +46,8 @@ test("unpinning removes the odds", async ({ page }) => {
   await chooseInPinSheet(page, "Unpin Full house");
   await expect(page.getByTestId("pinned-odds")).toBeHidden();
 });
+
+test("an example that uses the board's dice is pinned in one tap", async ({ page }) => {
+  await chooseInPinSheet(page, "Large straight");
+  await expect(page.getByTestId("pinned-odds")).toContainText("3.09% · 240 of 7,776");
+});

@@ -73,7 +73,7 @@ test.describe("first success", () => {
 test("What if finds the dice for a 90% chance and applies them to the event", async ({ page }) => {
   await openResults(page, defineEvent("6d10", "atLeastKFace 3 8"));
   await getButton(page, "What if").click();
-  await expect(page.getByText("From 16×D10")).toBeVisible();
+  await expect(page.getByText("16×D10 at least")).toBeVisible();
   await getButton(page, "Show").click();
   await expect(page.getByText("16×D10 · 90.06%")).toBeVisible();
 

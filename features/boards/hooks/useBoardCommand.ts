@@ -7,7 +7,7 @@ import { useBoards } from "./useBoards";
 const REFUSAL_MESSAGES: Record<Exclude<CommandRefusal, "noChange">, string> = {
   noDice: "Add a die first",
   allFrozen: "All dice frozen",
-  dieFrozen: "Frozen dice keep their value. Unfreeze to roll.",
+  dieFrozen: "Frozen dice keep their value",
   notRolled: "Roll a die before you freeze it",
   boardLimit: "Board limit reached",
   invalidValue: "This die has no such face",

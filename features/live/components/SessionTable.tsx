@@ -1,50 +1,55 @@
-import { Column, Header, IconButton } from "@/components";
-import type { SharedBoard } from "@/domain/live";
-import { DiceTray, RollDock } from "@/features/boards";
+import { Header, IconButton } from "@/components";
+import { getDice } from "@/domain/boards";
+import { BoardTable, useBoards } from "@/features/boards";
 
 import { Feed } from "./Feed";
+import { GuestTable } from "./GuestTable";
 import { LeaveButton } from "./LeaveButton";
 import { Notice } from "./Notice";
 import { SessionCard } from "./SessionCard";
 import { useLive, useSharedBoardId } from "../hooks/useLive";
-import { useSharedBoard } from "../hooks/useSharedBoard";
 import { describeInterruption } from "../logic/sessionText";
-
-const PENDING_BOARD: SharedBoard = { name: "Loading the board…", dice: [], thrownDieIds: null };
 
 interface SessionTableProps {
   onBack: () => void;
   onOpenBoard: (boardId: string) => void;
 }
 
+/** The host plays on the local board, with no round trip and also while reconnecting. */
 export function SessionTable({ onBack, onOpenBoard }: SessionTableProps) {
-  const { board, canRoll, rollDice } = useSharedBoard();
   const hostedBoardId = useSharedBoardId();
+  const hostedBoard = useBoards((state) => state.boards[hostedBoardId ?? ""]);
+  const remoteBoard = useLive((state) => state.session.board);
   const interruption = useLive((state) => describeInterruption(state.session));
-  const { name, dice, thrownDieIds } = board ?? PENDING_BOARD;
+  const feed = (
+    <>
+      <Feed />
+      {interruption !== null && <Notice icon="sync-outline" title={interruption} />}
+    </>
+  );
+
   return (
     <>
-      <Header overline="Live session" title={name} onBack={onBack}>
-        {hostedBoardId !== null && (
+      <Header
+        overline="Live session"
+        title={(hostedBoard ?? remoteBoard)?.name ?? "Loading the board…"}
+        onBack={onBack}
+      >
+        {hostedBoard && (
           <IconButton
-            icon="create-outline"
-            label="Edit board"
-            onPress={() => onOpenBoard(hostedBoardId)}
+            icon="expand-outline"
+            label="Open board"
+            onPress={() => onOpenBoard(hostedBoard.id)}
           />
         )}
         <LeaveButton />
       </Header>
-      <SessionCard dice={dice} />
-      <Column fill>
-        <DiceTray
-          dice={dice}
-          thrownDieIds={thrownDieIds}
-          onPressDie={(die) => rollDice({ type: "rollDice", dieIds: [die.id] })}
-        />
-      </Column>
-      <Feed />
-      {interruption !== null && <Notice icon="sync-outline" title={interruption} />}
-      <RollDock dice={dice} isDisabled={!canRoll} onRoll={rollDice} />
+      <SessionCard dice={hostedBoard ? getDice(hostedBoard) : (remoteBoard?.dice ?? [])} />
+      {hostedBoard ? (
+        <BoardTable board={hostedBoard}>{feed}</BoardTable>
+      ) : (
+        <GuestTable>{feed}</GuestTable>
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { Keyboard } from "react-native";
 import { useStore } from "zustand";
 
 import type { Board } from "@/domain/boards";
-import { getCodeError, getNicknameError, type Role } from "@/domain/live";
+import { getCodeError, getNicknameError, type LiveSession, type Role } from "@/domain/live";
 import { useServices } from "@/services";
 
 import { useLive } from "./useLive";
@@ -28,6 +28,12 @@ function getFieldErrors(role: Role | null, code: string, nickname: string) {
   };
 }
 
+/** A guest who lost the connection can join again, because the session goes on without them. */
+function getRejoinCode({ role, code, endReason }: LiveSession): string {
+  const wasDropped = endReason === "connectionLost" || endReason === "seatExpired";
+  return role === "guest" && wasDropped && code !== null ? code : "";
+}
+
 export type SessionFormState = ReturnType<typeof useSessionForm>;
 
 /** `board` is the one that Start would share. */
@@ -36,7 +42,7 @@ export function useSessionForm(board: Board | undefined) {
   const joinSession = useLive((state) => state.joinSession);
   const dismissClosedSession = useLive((state) => state.dismissClosedSession);
   const disabledReason = useDisabledReason();
-  const [code, setCode] = useState("");
+  const [code, setCode] = useState(useLive(({ session }) => getRejoinCode(session)));
   const [nickname, setNickname] = useState("");
   const [submittedRole, setSubmittedRole] = useState<Role | null>(null);
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 
-import { LoadingCard, ScreenScrollView, SegmentedControl } from "@/components";
+import { LoadingCard } from "@/components";
 import type { SimEvent } from "@/domain/events";
 
 import { useExactCount, type ExactCount } from "../hooks/useExactCount";
@@ -12,15 +12,9 @@ import { useTotalsSelection } from "../hooks/useTotalsSelection";
 import { FirstSuccessView } from "./firstSuccess/FirstSuccessView";
 import { GridView } from "./grid/GridView";
 import { OutcomesView } from "./outcomes/OutcomesView";
+import { ResultsLayout, type ResultView } from "./ResultsLayout";
 import { SummaryCard } from "./summary/SummaryCard";
 import { TotalsView } from "./totals/TotalsView";
-
-const VIEW_OPTIONS = [
-  { value: "totals", label: "Totals" },
-  { value: "grid", label: "Grid" },
-  { value: "outcomes", label: "Outcomes" },
-  { value: "firstSuccess", label: "First success" },
-] as const;
 
 interface EventResultsProps {
   event: SimEvent;
@@ -55,7 +49,6 @@ interface EventRunProps extends EventResultsProps {
 
 function EventRun({ event, isFocused, exactCount, onCountExactly, onOpenWhatIf }: EventRunProps) {
   const { pool, condition } = event;
-  const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]["value"]>("totals");
   const simulationStore = useSimulationStore(event, isFocused);
   const simulation = useStore(simulationStore, ({ run }) =>
     run.status === "done" ? run.result : undefined,
@@ -64,7 +57,7 @@ function EventRun({ event, isFocused, exactCount, onCountExactly, onOpenWhatIf }
   const totalsSelection = useTotalsSelection(event);
   useRecordResult(event, simulation, exactCount.odds);
 
-  function renderView() {
+  function renderView(view: ResultView) {
     if (!totalsData) return <LoadingCard />;
     const { outcomeCounts } = totalsData;
     switch (view) {
@@ -87,16 +80,17 @@ function EventRun({ event, isFocused, exactCount, onCountExactly, onOpenWhatIf }
   }
 
   return (
-    <ScreenScrollView>
-      <SummaryCard
-        event={event}
-        exactCount={exactCount}
-        simulationStore={simulationStore}
-        onCountExactly={onCountExactly}
-        onOpenWhatIf={onOpenWhatIf}
-      />
-      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      {renderView()}
-    </ScreenScrollView>
+    <ResultsLayout
+      renderView={renderView}
+      summary={
+        <SummaryCard
+          event={event}
+          exactCount={exactCount}
+          simulationStore={simulationStore}
+          onCountExactly={onCountExactly}
+          onOpenWhatIf={onOpenWhatIf}
+        />
+      }
+    />
   );
 }

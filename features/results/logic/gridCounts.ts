@@ -14,6 +14,7 @@ export interface GridCounts {
   readonly favourableCounts: readonly bigint[];
   /** Each count relative to the highest, rounded up so that only a count of 0 gives 0. */
   readonly intensities: readonly number[];
+  readonly maxCellIndex: number;
   readonly outcomesPerCell: bigint;
 }
 
@@ -51,7 +52,12 @@ export function* countGrid(level: GridLevel, condition: Condition): Task<GridCou
     intensities.push(Number(roundedUp) / Number(INTENSITY_RESOLUTION));
     if (intensities.length % CELLS_PER_YIELD === 0) yield;
   }
-  return { favourableCounts, intensities, outcomesPerCell: countOutcomes(level.otherPool) };
+  return {
+    favourableCounts,
+    intensities,
+    maxCellIndex: Math.max(0, favourableCounts.indexOf(maxCount)),
+    outcomesPerCell: countOutcomes(level.otherPool),
+  };
 }
 
 export function getCellOdds(counts: GridCounts, cellIndex: number): Odds {

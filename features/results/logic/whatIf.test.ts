@@ -26,8 +26,8 @@ test("a sampled domain of totals is refined to the exact crossing", () => {
   expect(findAnswer(parameter, 50)).toEqual({ kind: "upTo", value: 1010 });
 });
 
-test("a goal above every chance is never reached", () => {
-  expect(findAnswer(getParameter("2d6", "totalEq 7", 1), 25)).toEqual({ kind: "never" });
+test("a goal above every chance gives the closest value", () => {
+  expect(findAnswer(getParameter("2d6", "totalEq 7", 1), 25)).toEqual({ kind: "never", value: 7 });
 });
 
 test("the lower end of a range cannot pass the upper end", () => {

@@ -41,7 +41,7 @@ function createPoolParameter(
   entryIndex: number,
 ): WhatIfParameter {
   return {
-    label: `Number of D${sides}`,
+    label: `D${sides} in the pool`,
     currentValue: count,
     domain: { min: 1, max: MAX_DIE_COUNT - countDice(event.pool) + count },
     formatValue: (value) => formatPool([{ sides, count: value }]),

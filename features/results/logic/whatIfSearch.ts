@@ -3,7 +3,7 @@ import { range } from "d3-array";
 import { countOdds } from "@/core/counting";
 import { MAX_DIE_COUNT } from "@/core/dice";
 import { getRangeSize, type IntegerRange } from "@/core/integerRange";
-import type { Odds } from "@/core/odds";
+import { createOdds, type Odds } from "@/core/odds";
 import type { Task } from "@/core/scheduler";
 
 import type { WhatIfParameter } from "./whatIfParameters";
@@ -30,7 +30,9 @@ export function reachesGoal({ favourable, outcomes }: Odds, goalPercent: number)
 export type GoalAnswer =
   /** `value` meets the goal, and the value before it ("from") or after it ("upTo") does not. */
   | { readonly kind: "from" | "upTo"; readonly value: number }
-  | { readonly kind: "always" | "never" | "tooLarge" };
+  /** No value meets the goal, and `value` came closest of those that were tried. */
+  | { readonly kind: "never"; readonly value: number }
+  | { readonly kind: "always" | "tooLarge" };
 
 /** A domain of totals is sampled at this many values. Every other domain is scanned in full. */
 const SAMPLE_COUNT = 40;
@@ -48,6 +50,7 @@ export function* findGoalCrossing(
   step = chooseSearchStep(domain),
 ): Task<GoalAnswer> {
   let previous: { value: number; meetsGoal: boolean } | undefined;
+  let best = { value: domain.min, odds: createOdds(0, 1) };
 
   for (const value of [...range(domain.min, domain.max, step), domain.max]) {
     const odds = yield* countChance(value);
@@ -61,6 +64,8 @@ export function* findGoalCrossing(
       return meetsGoal ? { kind: "from", value } : { kind: "upTo", value: previous.value };
     }
     previous = { value, meetsGoal };
+    const isBetter = odds.favourable * best.odds.outcomes > best.odds.favourable * odds.outcomes;
+    if (isBetter) best = { value, odds };
   }
-  return { kind: previous?.meetsGoal ? "always" : "never" };
+  return previous?.meetsGoal ? { kind: "always" } : { kind: "never", value: best.value };
 }

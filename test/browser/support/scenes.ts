@@ -29,7 +29,7 @@ export const SCENES = {
   "Die menu": ["/boards/:boardId", /Edit value/, openDieMenu],
   "Edit value": ["/boards/:boardId", /Save/, openDieMenu, pressButton("Edit value")],
   "Tally": ["/boards/:boardId", /Whole board/, openTally],
-  "Pin odds": ["/boards/:boardId", /Odds at the table/, openTally, pressButton("Pin odds")],
+  "Pin odds": ["/boards/:boardId", /Create an event/, openTally, pressButton("Pin odds")],
   "Steps": ["/boards/:boardId/history", /Now/],
   "Rolls": ["/boards/:boardId/history", /Clear/, chooseRadio("Rolls")],
   "One roll": ["/boards/:boardId/history", /Thrown/, chooseRadio("Rolls"), openFirstRoll],
@@ -50,7 +50,7 @@ export const SCENES = {
   "Grid": ["/events/results/:eventId", /^Open$/, chooseRadio("Grid")],
   "Outcomes": ["/events/results/:eventId", /\d outcomes|Too many/, chooseRadio("Outcomes")],
   "First success": ["/events/results/:eventId", /Expected attempts/, chooseRadio("First success")],
-  "What if": ["/events/what-if/:eventId", /^(From|Any value|Not reached) /],
+  "What if": ["/events/what-if/:eventId", /at least$|^Any value|^Out of reach/],
 };
 
 /** Opens a scene on the last board and the last event of `sampleData`. */

@@ -49,6 +49,6 @@ export function BoardStrip({ boardId, onSwitchBoard }: BoardSwitcherProps) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
-  chip: { maxWidth: 240 },
+  chip: { maxWidth: 160 },
   chips: { paddingHorizontal: SPACING.lg },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { Caption, Column, Icon, Row, Text, Touchable, useSurfaceStyles } from "@/components";
+import { Caption, Column, Icon, Label, Row, Text, Touchable, useSurfaceStyles } from "@/components";
 import { formatInteger } from "@/core/format";
 import { getSubtotals, tallyFaces, type Die } from "@/domain/boards";
 import { SPACING } from "@/theme";
@@ -39,7 +39,10 @@ export function TotalCard({ dice, onOpenTally }: TotalCardProps) {
       onPress={onOpenTally}
     >
       <TotalFigure dice={dice} variant="hero" />
-      <Column fill>
+      <Column fill gap="xs">
+        <Label color="accent" align="right">
+          Tally & odds
+        </Label>
         {details.length > MAX_DETAIL_COUNT ? (
           <Caption align="right">{details.length} die types</Caption>
         ) : (

@@ -1,35 +1,45 @@
-import { Button, Caption, EmptyState } from "@/components";
+import type { ReactNode } from "react";
+
+import { Caption, Column, EmptyState } from "@/components";
 import { getDice, type Board } from "@/domain/boards";
 import { useScreenSize } from "@/theme";
 
-import { DockButton } from "./DockButton";
-import { RollDock } from "./RollDock";
+import { BoardDock } from "./BoardDock";
 import { TableSheets } from "./TableSheets";
 import { useBoards } from "../../hooks/useBoards";
 import { useBoardTable } from "../../hooks/useBoardTable";
-import { useHistoryTravel } from "../../hooks/useHistoryTravel";
 import { DiceTray } from "../tray/DiceTray";
-import { RedoButton, UndoButton } from "../UndoRedoButtons";
 
 /** From this many dice a small tray may scroll, so Add die moves from its end to the dock. */
 const MIN_DIE_COUNT_FOR_DOCKED_ADD = 18;
 
-export function BoardTable({ board }: { board: Board }) {
+interface BoardTableProps {
+  board: Board;
+  /** Shown between the dice and the dock, in place of the hint. */
+  children?: ReactNode;
+}
+
+export function BoardTable({ board, children }: BoardTableProps) {
   const { isShort } = useScreenSize();
   const table = useBoardTable(board.id);
-  const travelToStep = useHistoryTravel(board);
   const lastThrow = useBoards((state) => state.lastThrow);
   const dice = getDice(board);
   const isAddDocked = dice.length >= MIN_DIE_COUNT_FOR_DOCKED_ADD;
-  const { isFreezeMode, setIsFreezeMode, setOpenSheet } = table;
-  const openAddSheet = () => setOpenSheet({ name: "add" });
+  const openAddSheet = () => table.setOpenSheet({ name: "add" });
+  const hint = dice.length > 0 && !isAddDocked && !isShort && (
+    <Caption align="center">
+      {table.isFreezeMode
+        ? "Tap a die to freeze or unfreeze it"
+        : "Tap a die to roll it, hold for more"}
+    </Caption>
+  );
 
   return (
     <>
       {dice.length === 0 ? (
-        <EmptyState title="An empty table" message="Add any mix of dice, from D2 to D100.">
-          <Button icon="add" label="Add die" onPress={openAddSheet} />
-        </EmptyState>
+        <Column fill>
+          <EmptyState title="An empty table" message="Add any mix of dice, from D2 to D100." />
+        </Column>
       ) : (
         <DiceTray
           dice={dice}
@@ -39,29 +49,8 @@ export function BoardTable({ board }: { board: Board }) {
           onAddDie={isAddDocked ? undefined : openAddSheet}
         />
       )}
-      {dice.length > 0 && !isAddDocked && !isShort && (
-        <Caption align="center">
-          {isFreezeMode
-            ? "Tap a die to freeze or unfreeze it"
-            : "Tap a die to roll it, hold for more"}
-        </Caption>
-      )}
-      <RollDock
-        dice={dice}
-        onRoll={table.runCommand}
-        undoButton={<UndoButton board={board} onTravel={travelToStep} />}
-        redoButton={<RedoButton board={board} onTravel={travelToStep} />}
-        freezeButton={
-          <DockButton
-            icon="snow"
-            label="Freeze"
-            accessibleName="Freeze mode"
-            isOn={isFreezeMode}
-            onPress={() => setIsFreezeMode(!isFreezeMode)}
-          />
-        }
-        addButton={isAddDocked && <DockButton icon="add" label="Add die" onPress={openAddSheet} />}
-      />
+      {children ?? hint}
+      <BoardDock board={board} table={table} hasAddButton={isAddDocked} onAddDie={openAddSheet} />
       <TableSheets dice={dice} table={table} />
     </>
   );

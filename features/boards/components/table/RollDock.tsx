@@ -12,8 +12,8 @@ interface RollDockProps {
   isDisabled?: boolean;
   undoButton?: ReactNode;
   redoButton?: ReactNode;
-  freezeButton?: ReactNode;
-  addButton?: ReactNode;
+  leadingButton?: ReactNode;
+  trailingButton?: ReactNode;
 }
 
 function describeRoll(dice: readonly Die[]): string {
@@ -44,7 +44,7 @@ export function RollDock({ dice, onRoll, isDisabled, ...slots }: RollDockProps) 
         {slots.redoButton}
       </Row>
       <Row gap={gap} align="stretch">
-        {slots.freezeButton}
+        {slots.leadingButton}
         <PrimaryButton
           label="Roll all"
           caption={describeRoll(dice)}
@@ -52,7 +52,7 @@ export function RollDock({ dice, onRoll, isDisabled, ...slots }: RollDockProps) 
           style={styles.rollAllButton}
           onPress={() => onRoll({ type: "rollAll" })}
         />
-        {slots.addButton}
+        {slots.trailingButton}
       </Row>
     </Column>
   );

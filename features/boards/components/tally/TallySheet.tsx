@@ -25,7 +25,7 @@ export function TallySheet({ board, onPinOdds, onClose }: TallySheetProps) {
   const dieIds = dice.map((die) => die.id);
   const subtotalOptions = getSubtotals(dice).map(({ sides, total }) => ({
     value: sides,
-    label: `D${sides} = ${formatInteger(total)}`,
+    label: `D${sides} total ${formatInteger(total)}`,
   }));
 
   function closeAndRun(command: BoardCommand) {

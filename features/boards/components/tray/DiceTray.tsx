@@ -6,8 +6,11 @@ import { SPACING } from "@/theme";
 
 import { AddDieTile } from "./AddDieTile";
 import { DiceGrid } from "./DiceGrid";
+import { OverflowBadge } from "./OverflowBadge";
 import type { DiceTrayProps } from "./types";
 import { getTrayLayout } from "../../logic/trayLayout";
+
+const SCROLL_STEPS_PER_ROW = 3;
 
 /** Fills its parent with the largest dice that fit, and scrolls once they are at their smallest. */
 export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
@@ -18,9 +21,13 @@ export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
   const layout = getTrayLayout(cellCount, width || estimatedWidth, height);
   const { columnCount, cellWidth, cellHeight } = layout;
   const visibleIndexes = {
-    min: Math.floor(scrollOffset / cellHeight) * columnCount,
+    min: (Math.floor(scrollOffset / cellHeight) - 1) * columnCount,
     max: (Math.ceil((scrollOffset + height) / cellHeight) + 1) * columnCount - 1,
   };
+  const scrollStep = cellHeight / SCROLL_STEPS_PER_ROW;
+  // A row counts as shown if no more than its label is cut off.
+  const shownRowCount = Math.floor((scrollOffset + height + scrollStep) / cellHeight);
+  const hiddenDieCount = gridProps.dice.length - shownRowCount * columnCount;
   const contentStyle = {
     width: columnCount * cellWidth,
     height: Math.ceil(cellCount / columnCount) * cellHeight,
@@ -29,24 +36,27 @@ export function DiceTray({ onAddDie, ...gridProps }: DiceTrayProps) {
   };
 
   return (
-    <ScrollView
-      testID="dice-tray"
-      style={styles.tray}
-      contentContainerStyle={styles.content}
-      alwaysBounceVertical={false}
-      persistentScrollbar
-      scrollEventThrottle={50}
-      onLayout={handleLayout}
-      // Rounded down to a row, so that scrolling renders once per row.
-      onScroll={({ nativeEvent }) =>
-        setScrollOffset(Math.floor(nativeEvent.contentOffset.y / cellHeight) * cellHeight)
-      }
-    >
-      <View style={contentStyle}>
-        <DiceGrid {...gridProps} layout={layout} visibleIndexes={visibleIndexes} />
-        {onAddDie && <AddDieTile layout={layout} cellIndex={cellCount - 1} onPress={onAddDie} />}
-      </View>
-    </ScrollView>
+    <View style={styles.tray}>
+      <ScrollView
+        testID="dice-tray"
+        style={styles.tray}
+        contentContainerStyle={styles.content}
+        alwaysBounceVertical={false}
+        persistentScrollbar
+        scrollEventThrottle={50}
+        onLayout={handleLayout}
+        // Rounded up, so that scrolling renders only a few times per row.
+        onScroll={({ nativeEvent }) =>
+          setScrollOffset(Math.ceil(nativeEvent.contentOffset.y / scrollStep) * scrollStep)
+        }
+      >
+        <View style={contentStyle}>
+          <DiceGrid {...gridProps} layout={layout} visibleIndexes={visibleIndexes} />
+          {onAddDie && <AddDieTile layout={layout} cellIndex={cellCount - 1} onPress={onAddDie} />}
+        </View>
+      </ScrollView>
+      {height > 0 && hiddenDieCount > 0 && <OverflowBadge dieCount={hiddenDieCount} />}
+    </View>
   );
 }
 

@@ -1,9 +1,15 @@
-import { maxIndex } from "d3-array";
 import { useMemo, useState } from "react";
 
 import { Caption, Card, IconButton, Row } from "@/components";
-import { HeatGrid, ZoomButtons, type GridPosition, type HeatCells } from "@/components/charts";
+import {
+  HeatGrid,
+  HeatLegend,
+  ZoomButtons,
+  type GridPosition,
+  type HeatCells,
+} from "@/components/charts";
 import type { CumulativeCounts } from "@/core/cumulativeCounts";
+import { formatPercent } from "@/core/oddsFormat";
 
 import { CellReadout } from "./CellReadout";
 import { useGridViewport } from "../../hooks/useGridViewport";
@@ -51,9 +57,8 @@ export function GridExplorer({
   onOpenCell,
 }: GridExplorerProps) {
   const { cellCount, rowCount, columnCount } = getGridShape(level);
-  const [cellIndex, setCellIndex] = useState(
-    () => initialCellIndex ?? maxIndex(counts.intensities),
-  );
+  const [cellIndex, setCellIndex] = useState(initialCellIndex ?? counts.maxCellIndex);
+  const maxOdds = getCellOdds(counts, counts.maxCellIndex);
   const selection = getCellPosition(cellIndex, columnCount);
   const { viewport, zoom, panViewport, revealPosition } = useGridViewport(
     rowCount,
@@ -95,6 +100,9 @@ export function GridExplorer({
           }
           onPan={zoom.canZoomOut ? panViewport : undefined}
         />
+        {level.otherPool.length > 0 && maxOdds.favourable > 0n && (
+          <HeatLegend maxLabel={formatPercent(maxOdds)} />
+        )}
       </Card>
       <CellReadout
         knownDice={listCellDice(level, cellIndex)}

@@ -60,7 +60,7 @@ export function OutcomeListRow({
           {isAnyOrder && <Caption variant="tiny">{formatQuantity(wayCount, "way")}</Caption>}
         </Column>
         <Icon
-          name={isSuccess ? "checkmark-circle" : "close"}
+          name={isSuccess ? "checkmark-circle" : "ellipse-outline"}
           size={16}
           color={isSuccess ? "accent" : "textSecondary"}
         />

@@ -32,7 +32,7 @@ export function PinnedOdds({ board }: { board: Board }) {
         )}
       </Row>
       {/* Keyed by value, so that a roll does not start the count again. */}
-      <NextRollChance key={JSON.stringify(query)} query={query} />
+      {query.pool.length > 0 && <NextRollChance key={JSON.stringify(query)} query={query} />}
     </Row>
   );
 }

@@ -20,10 +20,7 @@ export function ExactFigure({ exactCount: { status, odds }, onCountExactly }: Ex
       {odds ? (
         <CountedOdds odds={odds} />
       ) : (
-        <>
-          <Label color="accent">Exact</Label>
-          <Text variant="heading">{status === "counting" ? "Counting…" : "Simulated only"}</Text>
-        </>
+        <Text variant="heading">{status === "counting" ? "Counting…" : "Simulated only"}</Text>
       )}
       {status === "simulatedOnly" && (
         <Button label="Count exactly" style={{ paddingHorizontal: 0 }} onPress={onCountExactly} />
@@ -53,7 +50,7 @@ function CountedOdds({ odds }: { odds: Odds }) {
         <Label color="accent">Exact</Label>
         <Icon name="copy-outline" size={13} color="accent" />
       </Row>
-      <SummaryFigure text={percent} color="accent" isPrimary />
+      <SummaryFigure text={percent} color="accent" variant="figureLarge" />
       <Caption>{detail}</Caption>
     </Touchable>
   );

@@ -30,15 +30,18 @@ export function SummaryCard({
   onOpenWhatIf,
 }: SummaryCardProps) {
   const { run, startRun, cancelRun } = useStore(simulationStore);
-  const isMiss =
-    run.status === "done" && exactCount.odds && missesExactValue(run.result, exactCount.odds);
+  const { odds } = exactCount;
+  const isMiss = run.status === "done" && odds && missesExactValue(run.result, odds);
   return (
     <Card gap="sm" style={styles.card}>
       {event.pool.length > MAX_HEADER_TYPE_COUNT && <Caption>{formatPool(event.pool)}</Caption>}
       <Text variant="captionStrong">{describeCondition(event.condition)}</Text>
       <Row align="flex-start">
         <ExactFigure exactCount={exactCount} onCountExactly={onCountExactly} />
-        <SimulatedFigure run={run} />
+        <SimulatedFigure
+          run={run}
+          isVerdictFixed={odds !== undefined && [0n, odds.outcomes].includes(odds.favourable)}
+        />
       </Row>
       {run.status === "running" && (
         <ProgressBar label="Simulation" fraction={run.progress.trialCount / event.trials} />

@@ -1,27 +1,30 @@
-import { Text } from "@/components";
-import { useScreenSize, type ColorRole, type TextVariant } from "@/theme";
+import { useWindowDimensions } from "react-native";
 
-/** For each size, the most characters that fit in half of a phone's summary card. */
-const SIZES: readonly { variant: TextVariant; maxLength: number }[] = [
-  { variant: "figureLarge", maxLength: 6 },
-  { variant: "figure", maxLength: 9 },
-  { variant: "figureSmall", maxLength: 12 },
-];
-const NARROW_SCREEN_FACTOR = 1.28;
+import { Text } from "@/components";
+import { MAX_CONTENT_WIDTH, SPACING, TYPOGRAPHY, type ColorRole } from "@/theme";
+
+/** The mean width of a figure's characters, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.66;
+/** The screen's margins, the card's padding and the gap between the two figures. */
+const RESERVED_WIDTH = 4 * SPACING.lg + SPACING.sm;
 
 interface SummaryFigureProps {
   text: string;
   color: ColorRole;
-  /** Only one figure of the screen takes the largest size. */
-  isPrimary?: boolean;
+  variant: "figureLarge" | "figure";
 }
 
-/** A figure in the largest size at which it fits on one line. */
-export function SummaryFigure({ text, color, isPrimary = false }: SummaryFigureProps) {
-  const length = text.length * (useScreenSize().isNarrow ? NARROW_SCREEN_FACTOR : 1);
-  const size = SIZES.slice(isPrimary ? 0 : 1).find(({ maxLength }) => length <= maxLength);
+/** A figure that shrinks to fit half of the summary card on one line. */
+export function SummaryFigure({ text, color, variant }: SummaryFigureProps) {
+  const width = (Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - RESERVED_WIDTH) / 2;
+  const fontSize = Math.min(TYPOGRAPHY[variant].fontSize, width / (text.length * CHARACTER_WIDTH));
   return (
-    <Text variant={size?.variant ?? "bodyStrong"} color={color} style={{ lineHeight: 42 }}>
+    <Text
+      variant={variant}
+      color={color}
+      allowFontScaling={false}
+      style={{ fontSize, lineHeight: TYPOGRAPHY.figureLarge.lineHeight }}
+    >
       {text}
     </Text>
   );

@@ -19,13 +19,13 @@ function describeAnswer(
     case undefined:
       return "Counting…";
     case "from":
-      return `From ${formatValue(answer.value)}`;
+      return `${formatValue(answer.value)} at least`;
     case "upTo":
-      return `Up to ${formatValue(answer.value)}`;
+      return `${formatValue(answer.value)} at most`;
     case "always":
       return `Any value in ${formatRange(domain)}`;
     case "never":
-      return `Not reached in ${formatRange(domain)}`;
+      return `Out of reach. Best near ${formatValue(answer.value)}`;
     case "tooLarge":
       return TOO_LARGE_TITLE;
   }
@@ -54,6 +54,7 @@ export function GoalCard({
       [countChance, domain, goalPercent],
     ),
   ).result;
+  const isReached = answer?.kind === "from" || answer?.kind === "upTo";
   const value = answer && "value" in answer ? answer.value : null;
   return (
     <Card gap="md" padding="md">
@@ -61,8 +62,8 @@ export function GoalCard({
         <Column fill accessible aria-live="polite">
           <Label>For a {goalPercent}% chance</Label>
           <Text
-            variant={value === null ? "heading" : "figureSmall"}
-            color={value === null ? "text" : "accent"}
+            variant={isReached ? "figureSmall" : "bodyStrong"}
+            color={isReached ? "accent" : "text"}
           >
             {describeAnswer(answer, parameter)}
           </Text>

@@ -58,6 +58,13 @@ export function ParameterChart({ parameter, onApply }: ParameterChartProps) {
   return (
     <>
       <ScreenScrollView>
+        <GoalCard
+          parameter={parameter}
+          countChance={countChance}
+          goalPercent={goalPercent}
+          onChangeGoal={setGoalPercent}
+          onShowValue={selectValue}
+        />
         <Card gap="sm" padding="md">
           <BarChart
             label={`Exact chance by ${parameter.label}`}
@@ -85,13 +92,6 @@ export function ParameterChart({ parameter, onApply }: ParameterChartProps) {
           isFirst={selectedValue === domain.min}
           isLast={selectedValue === domain.max}
           onStep={stepSelection}
-        />
-        <GoalCard
-          parameter={parameter}
-          countChance={countChance}
-          goalPercent={goalPercent}
-          onChangeGoal={setGoalPercent}
-          onShowValue={selectValue}
         />
       </ScreenScrollView>
       <PrimaryButton
