@@ -13,6 +13,7 @@ import { ErrorBoundary } from "./ErrorBoundary";
 import { FailureScreen } from "./FailureScreen";
 import { RootNavigator } from "./navigation/RootNavigator";
 import { RuntimeProviders } from "./RuntimeProviders";
+import { SystemBars } from "./SystemBars";
 import { useRuntime } from "./useRuntime";
 
 export function App({ services }: { services: PlatformServices }) {
@@ -30,6 +31,7 @@ export function App({ services }: { services: PlatformServices }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <RuntimeProviders runtime={runtime}>
           <SettingsThemeProvider>
+            <SystemBars />
             <TapGuardProvider>
               <ToastProvider>
                 <SheetProvider>

@@ -1,4 +1,5 @@
-import { ScrollView } from "react-native";
+// On Android, React Native's own ScrollView loses its drag to an enclosing sheet.
+import { ScrollView } from "react-native-gesture-handler";
 
 import { Row } from "./Flex";
 import { OptionChips, type OptionGroupProps } from "./OptionChips";

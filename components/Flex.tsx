@@ -19,7 +19,9 @@ export function Column({ gap, align, justify, fill, wrap, style, ...props }: Fle
     flex: fill ? 1 : undefined,
     flexWrap: wrap ? "wrap" : undefined,
   };
-  return <View {...props} style={[layout, style]} />;
+  // A phone flattens a view that only has layout, and its live region with it.
+  const collapsable = props["aria-live"] ? false : undefined;
+  return <View collapsable={collapsable} {...props} style={[layout, style]} />;
 }
 
 export function Row({ gap = "sm", align = "center", style, ...props }: FlexProps) {

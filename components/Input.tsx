@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { useContext } from "react";
+import { useContext, useEffect, useRef } from "react";
 import { Platform, TextInput, type TextInputProps } from "react-native";
 
 import {
@@ -20,14 +20,26 @@ export interface InputProps extends TextInputProps {
   isInvalid?: boolean;
 }
 
-export function Input({ label, isInvalid = false, style, ...props }: InputProps) {
+export function Input({ label, isInvalid = false, autoFocus, style, ...props }: InputProps) {
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   // The sheet's own input lifts the sheet above the keyboard, but throws on blur in a browser.
   const isInsideSheet = useContext(InsideSheetContext);
   const InputComponent = isInsideSheet && Platform.OS !== "web" ? BottomSheetTextInput : TextInput;
+
+  // iOS applies `selectTextOnFocus` in its focus command only, and not on `autoFocus`.
+  const inputRef = useRef<TextInput>(null);
+  const needsFocusCommand = autoFocus && Platform.OS === "ios";
+  useEffect(() => {
+    if (needsFocusCommand) inputRef.current?.focus();
+  }, [needsFocusCommand]);
+
   return (
     <InputComponent
+      ref={(input: TextInput | null | undefined) => {
+        inputRef.current = input ?? null;
+      }}
+      autoFocus={autoFocus && !needsFocusCommand}
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accentBorder}

@@ -1,20 +1,24 @@
-import type { ComponentPropsWithRef, ReactNode } from "react";
+import { useContext, type ComponentPropsWithRef, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MAX_CONTENT_WIDTH, SPACING, useScreenSize } from "@/theme";
 
 import { ScreenBackground } from "./ScreenBackground";
+import { TopSheetIdContext } from "./sheet/SheetProvider";
 
 /** The frame of every screen: a centred column inside the safe area and above the keyboard. */
 export function Screen({ children }: { children: ReactNode }) {
   const { top, left, right } = useSafeAreaInsets();
   const gap = useScreenSize().isShort ? SPACING.sm : SPACING.md;
+  // A sheet avoids its own keyboard.
+  const isSheetOpen = useContext(TopSheetIdContext) !== undefined;
   return (
     <View style={styles.fill}>
       <ScreenBackground />
       <KeyboardAvoidingView
         behavior="padding"
+        enabled={!isSheetOpen}
         style={[styles.fill, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
       >
         <View style={[styles.column, { gap, paddingVertical: gap }]}>{children}</View>

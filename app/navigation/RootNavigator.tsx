@@ -6,9 +6,6 @@ import {
   type DocumentTitleOptions,
   type LinkingOptions,
 } from "@react-navigation/native";
-import { StatusBar } from "expo-status-bar";
-import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect } from "react";
 import { Platform } from "react-native";
 
 import { useTapGuard } from "@/components";
@@ -57,9 +54,6 @@ export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolea
     colors: { ...baseTheme.colors, background: colors.backgroundBottom },
   };
 
-  // The root view shows during rotation and behind a moving keyboard.
-  useEffect(() => void setBackgroundColorAsync(colors.backgroundBottom), [colors]);
-
   return (
     <NavigationContainer
       theme={theme}
@@ -68,7 +62,6 @@ export function RootNavigator({ shouldStartAtHome }: { shouldStartAtHome: boolea
       documentTitle={DOCUMENT_TITLE}
       onStateChange={guardLastTap}
     >
-      <StatusBar style={isDark ? "light" : "dark"} />
       <Tabs.Navigator
         initialRouteName="Roll"
         backBehavior="history"

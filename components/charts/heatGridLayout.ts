@@ -21,7 +21,7 @@ export interface HeatCells {
 
 const ROW_HEADER_WIDTH = 24;
 const COLUMN_HEADER_HEIGHT = 20;
-const MAX_GRID_HEIGHT = 380;
+const MAX_GRID_HEIGHT = 330;
 const MAX_CELL_HEIGHT = 72;
 const MIN_TEXT_CELL_SIZE = 17;
 

@@ -54,7 +54,8 @@ export function DieTypeGrid({ selectedSides, countsBySides, onPress }: DieTypeGr
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -SPACING.xxs },
-  cell: { width: "20%", padding: SPACING.xxs },
+  // Five widths of exactly 20% can round to more than the row, which then wraps after four.
+  cell: { width: "19.99%", padding: SPACING.xxs },
   tile: {
     alignItems: "center",
     gap: SPACING.xxs,

@@ -77,7 +77,8 @@ export function Sheet(props: SheetProps) {
       containerComponent={renderLayer}
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
-      handleComponent={SheetHandle}
+      // The content draws the handle. One that is measured late makes the sheet grow from nothing.
+      handleComponent={null}
       onChange={handleChange}
       onDismiss={handleDismiss}
     >
@@ -112,11 +113,6 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.background]} />;
 }
 
-function SheetHandle() {
-  const styles = useStyles();
-  return <View style={styles.handle} />;
-}
-
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { backgroundColor: colors.backdrop },
   background: {
@@ -125,15 +121,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.elevated,
-    // The library animates a sheet's height more slowly than its position. This fills the gap.
-    boxShadow: `0 120px 0 ${colors.elevated}`,
-  },
-  handle: {
-    alignSelf: "center",
-    width: 40,
-    height: 4,
-    marginVertical: SPACING.sm,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.borderStrong,
   },
 }));

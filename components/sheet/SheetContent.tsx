@@ -1,8 +1,9 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { createContext, type ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SPACING } from "@/theme";
+import { createThemedStyles, RADIUS, SPACING } from "@/theme";
 
 import { Column, Row } from "../Flex";
 import { IconButton } from "../IconButton";
@@ -19,9 +20,11 @@ export interface SheetProps {
 }
 
 export function SheetContent({ title, overline, onClose, children }: SheetProps) {
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={styles.scroll}>
+      <View style={styles.handle} />
       <Column
         role="dialog"
         aria-modal
@@ -44,3 +47,15 @@ export function SheetContent({ title, overline, onClose, children }: SheetProps)
     </BottomSheetScrollView>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  scroll: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 4,
+    marginVertical: SPACING.sm,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.borderStrong,
+  },
+}));

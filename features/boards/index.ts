@@ -7,6 +7,6 @@ export { TotalFigure } from "./components/overview/TotalFigure";
 export { BoardTable } from "./components/table/BoardTable";
 export { RollDock } from "./components/table/RollDock";
 export { DiceTray } from "./components/tray/DiceTray";
-export { useBoardCommand, useShowRefusal } from "./hooks/useBoardCommand";
+export { useShowRefusal } from "./hooks/useBoardCommand";
 export { BoardsStoreContext, useBoards, useCurrentBoard } from "./hooks/useBoards";
 export { useRollLogs } from "./hooks/useRollLogs";

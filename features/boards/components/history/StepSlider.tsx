@@ -5,6 +5,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import {
   Caption,
   Card,
+  Column,
   Row,
   Text,
   useAnnouncement,
@@ -33,9 +34,9 @@ export function StepSlider({ board, onTravel }: HistoryControlProps) {
   return (
     <Card gap="xs" padding="sm">
       <Row justify="space-between" style={styles.readout}>
-        <Text aria-live="polite" variant="bodyStrong">
-          {readout}
-        </Text>
+        <Column aria-live="polite">
+          <Text variant="bodyStrong">{readout}</Text>
+        </Column>
         <Caption>Drag to travel</Caption>
       </Row>
       <Row>

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button, Caption, Label, Row, SegmentedControl } from "@/components";
+import { Button, Caption, Column, Label, Row, SegmentedControl } from "@/components";
 import { formatDieCount } from "@/core/format";
 import {
   filterDiceByFace,
@@ -38,7 +38,9 @@ export function FaceTally({ dice, onCommand }: FaceTallyProps) {
     <>
       <Row justify="space-between">
         <Label>By face</Label>
-        <Caption aria-live="polite">{`${formatDieCount(dieIds.length)} selected${frozenNote}`}</Caption>
+        <Column aria-live="polite">
+          <Caption>{`${formatDieCount(dieIds.length)} selected${frozenNote}`}</Caption>
+        </Column>
       </Row>
       <FaceTiles
         faceCounts={faceCounts}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+// On Android, React Native's own ScrollView loses its drag to the enclosing sheet.
 import { ScrollView } from "react-native-gesture-handler";
 
 import { Column, Row, Text, Touchable, useSurfaceStyles } from "@/components";

@@ -60,7 +60,7 @@ export function OutcomeListRow({
           {isAnyOrder && <Caption variant="tiny">{formatQuantity(wayCount, "way")}</Caption>}
         </Column>
         <Icon
-          name={isSuccess ? "checkmark-circle" : "ellipse-outline"}
+          name={isSuccess ? "checkmark-circle" : "remove"}
           size={16}
           color={isSuccess ? "accent" : "textSecondary"}
         />

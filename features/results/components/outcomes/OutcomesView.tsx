@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-import { Caption, Chip, ChipGroup, LoadingCard, NoticeCard, Row } from "@/components";
+import { Caption, Chip, ChipGroup, Column, LoadingCard, NoticeCard, Row } from "@/components";
 import type { Condition } from "@/core/conditions";
 import { MAX_ENUMERATED_OUTCOMES } from "@/core/counting";
 import type { CumulativeCounts } from "@/core/cumulativeCounts";
@@ -75,9 +75,9 @@ function FilteredOutcomes({ pool, condition, outcomeCounts, selectedTotals }: Ou
           isSelected={isTotalFiltered}
           onPress={() => setIsTotalFiltered(!isTotalFiltered)}
         />
-        <Caption aria-live="polite" align="right" style={{ flexGrow: 1 }}>
-          {list ? describeList(list, isAnyOrder) : "Counting…"}
-        </Caption>
+        <Column aria-live="polite" style={{ flexGrow: 1 }}>
+          <Caption align="right">{list ? describeList(list, isAnyOrder) : "Counting…"}</Caption>
+        </Column>
       </Row>
       {!list && <LoadingCard minHeight={PAGE_HEIGHT} />}
       {list?.rowCount === 0 && (
