@@ -13,6 +13,7 @@ export interface ClientSocket {
 /** A socket that closes itself when the client is idle. `onClose` is called exactly once. */
 export class Connection {
   isOpen = true;
+  private lastActivityTime = 0;
   private cancelIdleTimer = () => {};
 
   constructor(
@@ -20,12 +21,12 @@ export class Connection {
     private readonly clock: Clock,
     private readonly onClose: () => void,
   ) {
-    this.restartIdleTimer();
+    this.recordActivity();
+    this.closeWhenIdle();
   }
 
-  restartIdleTimer(): void {
-    this.cancelIdleTimer();
-    this.cancelIdleTimer = this.clock.startTimer(() => this.close(), IDLE_TIMEOUT_MS);
+  recordActivity(): void {
+    this.lastActivityTime = this.clock.getTime();
   }
 
   sendMessage(message: ServerMessage): void {
@@ -43,5 +44,12 @@ export class Connection {
     this.cancelIdleTimer();
     this.socket.close();
     this.onClose();
+  }
+
+  /** One timer per timeout period. A new timer per message would lengthen garbage collection. */
+  private closeWhenIdle(): void {
+    const remainingMs = this.lastActivityTime + IDLE_TIMEOUT_MS - this.clock.getTime();
+    if (remainingMs <= 0) this.close();
+    else this.cancelIdleTimer = this.clock.startTimer(() => this.closeWhenIdle(), remainingMs);
   }
 }

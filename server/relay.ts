@@ -61,7 +61,7 @@ export function createRelay(clock: Clock, random: RandomSource) {
 
     function handleFrame(text: string | null): void {
       if (!connection.isOpen) return;
-      connection.restartIdleTimer();
+      connection.recordActivity();
       const message = text === null ? undefined : parseClientMessage(text);
       if (!message) rejectClient("invalidMessage");
       else if (membership) handleMemberMessage(membership, message);

@@ -46,7 +46,7 @@ export function BarChart({
     [bars, width, height, referenceValue, formatValue],
   );
   const gesture = useScrubGesture((x) => onSelect(layout.getIndexAt(x)));
-  const { left, right, referenceY } = layout;
+  const { left, right, referencePath } = layout;
   const selectionWidth = layout.barWidth + 5;
 
   return (
@@ -75,15 +75,17 @@ export function BarChart({
               stroke={colors.elevated}
               strokeWidth={0.75}
             />
-            {referenceY !== undefined && (
-              <Line
-                x1={left}
-                x2={right}
-                y1={referenceY}
-                y2={referenceY}
-                stroke={colors.text}
-                strokeDasharray="5 4"
-              />
+            {referencePath !== undefined && (
+              <>
+                {/* The solid line keeps the dashes visible over gold bars. */}
+                <Path d={referencePath} stroke={colors.elevated} strokeWidth={1.5} />
+                <Path
+                  d={referencePath}
+                  stroke={colors.text}
+                  strokeWidth={1.5}
+                  strokeDasharray="5 4"
+                />
+              </>
             )}
             {selectedIndex !== null && (
               <Rect

@@ -20,7 +20,7 @@ const AXIS_CHARACTER_WIDTH = 7;
 const MAX_BAR_WIDTH = 40;
 /** Narrower bars touch, because sub-pixel gaps would form a moiré pattern. */
 const MIN_SPACED_STEP = 4;
-const Y_TICK_COUNT = 3;
+const Y_TICK_COUNT = 4;
 /** Lets a bar just below a round value, such as 99.8%, have that value as its top tick. */
 const HEADROOM = 1.04;
 
@@ -101,7 +101,8 @@ export function layOutBarChart({
     getCenterX,
     getIndexAt: (x: number) =>
       Math.max(0, Math.min(bars.length - 1, Math.floor((x - left) / step))),
-    referenceY: referenceValue === undefined ? undefined : scaleY(referenceValue),
+    referencePath:
+      referenceValue === undefined ? undefined : `M${left} ${scaleY(referenceValue)}H${right}`,
     neutralPath: createSeriesPath((bar) => (bar.value > bar.accentValue ? bar.value : 0)),
     accentPath: createSeriesPath((bar) => bar.accentValue),
     markerPath: bars
