@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { useStore } from "zustand";
 
 import { LoadingCard } from "@/components";
@@ -27,6 +27,9 @@ export function EventResults({ event, isFocused, onOpenWhatIf }: EventResultsPro
   // Outlives a run, so that a value applied from What if keeps its exact figure.
   const [isCountRequested, setIsCountRequested] = useState(false);
   const exactCount = useExactCount(event, isCountRequested);
+  // The tap renders only the screen's frame. Its content follows in an interruptible render.
+  const isFrameShown = useDeferredValue(true, false);
+  if (!isFrameShown) return null;
   return (
     <EventRun
       key={`${event.id} ${event.updatedAt}`}
