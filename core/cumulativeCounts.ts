@@ -1,10 +1,12 @@
 import { clampToRange, type IntegerRange } from "./integerRange";
 import type { Task } from "./scheduler";
 
-/** Prefix sums of counts by total: `sums[index]` covers the totals below `minTotal + index`. */
+/**
+ * Prefix sums of counts by total. They stay in a closure because React's development build calls
+ * `JSON.stringify` on arrays in props, which throws for a `bigint[]`.
+ */
 export interface CumulativeCounts {
-  readonly minTotal: number;
-  readonly sums: readonly bigint[];
+  readonly sumBelow: (total: number) => bigint;
 }
 
 const COUNTS_PER_YIELD = 1000;
@@ -23,14 +25,10 @@ export function* accumulateCounts({
     sums.push(sum);
     if (sums.length % COUNTS_PER_YIELD === 0) yield;
   }
-  return { minTotal, sums };
+  const indexRange = { min: 0, max: sums.length - 1 };
+  return { sumBelow: (total) => sums[clampToRange(total - minTotal, indexRange)] ?? 0n };
 }
 
-export function sumCountsInRange(
-  { minTotal, sums }: CumulativeCounts,
-  totals: IntegerRange,
-): bigint {
-  const sumBelow = (total: number) =>
-    sums[clampToRange(total - minTotal, { min: 0, max: sums.length - 1 })] ?? 0n;
+export function sumCountsInRange({ sumBelow }: CumulativeCounts, totals: IntegerRange): bigint {
   return sumBelow(totals.max + 1) - sumBelow(totals.min);
 }

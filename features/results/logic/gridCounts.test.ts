@@ -12,7 +12,8 @@ const PROPERTY_OPTIONS = { seed: 5, numRuns: 100 };
 const queryArbitrary = createQueryArbitrary({ maxOutcomes: 20_000, maxHeldCount: 0 });
 
 function countCells(level, condition) {
-  return runTaskSync(countGrid(level, condition)).favourableCounts.map(Number);
+  const { intensities, getCellOdds } = runTaskSync(countGrid(level, condition));
+  return intensities.map((_, cellIndex) => Number(getCellOdds(cellIndex).favourable));
 }
 
 test("the cells sum to the favourable count, whichever die is on an axis", () => {
@@ -52,4 +53,10 @@ test.each([
   const { pool, condition } = parseQuery(poolText, conditionText);
   const level = createGridLevel(pool);
   expect(formatCell(level, runTaskSync(countGrid(level, condition)), 0)).toBe(expected);
+});
+
+test("the counts can be serialized, as React's development build does with props", () => {
+  const { pool, condition } = parseQuery("3d6", "allEqual");
+  const counts = runTaskSync(countGrid(createGridLevel(pool), condition));
+  expect(() => JSON.stringify(counts)).not.toThrow();
 });

@@ -9,13 +9,12 @@ import { getTotal } from "@/domain/boards";
 
 import { getGridShape, listCellDice, type GridLevel } from "./gridLevel";
 
-/** Both arrays are indexed by cell. */
+/** Passed as a prop, so it must not expose a `bigint[]`. See `CumulativeCounts`. */
 export interface GridCounts {
-  readonly favourableCounts: readonly bigint[];
-  /** Each count relative to the highest, rounded up so that only a count of 0 gives 0. */
+  readonly getCellOdds: (cellIndex: number) => Odds;
+  /** Each cell's count relative to the highest, rounded up so that only a count of 0 gives 0. */
   readonly intensities: readonly number[];
   readonly maxCellIndex: number;
-  readonly outcomesPerCell: bigint;
 }
 
 const INTENSITY_RESOLUTION = 64n;
@@ -52,23 +51,19 @@ export function* countGrid(level: GridLevel, condition: Condition): Task<GridCou
     intensities.push(Number(roundedUp) / Number(INTENSITY_RESOLUTION));
     if (intensities.length % CELLS_PER_YIELD === 0) yield;
   }
+  const outcomes = countOutcomes(level.otherPool);
   return {
-    favourableCounts,
+    getCellOdds: (cellIndex) => ({ favourable: favourableCounts[cellIndex] ?? 0n, outcomes }),
     intensities,
     maxCellIndex: Math.max(0, favourableCounts.indexOf(maxCount)),
-    outcomesPerCell: countOutcomes(level.otherPool),
   };
-}
-
-export function getCellOdds(counts: GridCounts, cellIndex: number): Odds {
-  return { favourable: counts.favourableCounts[cellIndex] ?? 0n, outcomes: counts.outcomesPerCell };
 }
 
 /** Returns a strip's face, a single outcome's total, or a heat map's whole percentage. */
 export function formatCell(level: GridLevel, counts: GridCounts, cellIndex: number): string {
   if (level.axisSides.length === 1) return String(cellIndex + 1);
   if (level.otherPool.length === 0) return String(getTotal(listCellDice(level, cellIndex)));
-  const { favourable, outcomes } = getCellOdds(counts, cellIndex);
+  const { favourable, outcomes } = counts.getCellOdds(cellIndex);
   const percent = (200n * favourable + outcomes) / (2n * outcomes);
   if (percent === 0n && favourable > 0n) return "<1";
   return percent === 100n && favourable < outcomes ? ">99" : String(percent);

@@ -41,3 +41,8 @@ test.each([
   const data = createTotalsData(parseQuery("3d8", "totalGte 15 and not containsFace 1"));
   expect(describeSlice(measureSlice(data, { min: 16, max: 16 }, mode))).toEqual([expected]);
 });
+
+test("the series can be serialized, as React's development build does with props", () => {
+  const data = createTotalsData(parseQuery("2d6", "totalEq 7"));
+  expect(() => JSON.stringify(data)).not.toThrow();
+});

@@ -13,7 +13,7 @@ import { formatPercent } from "@/core/oddsFormat";
 
 import { CellReadout } from "./CellReadout";
 import { useGridViewport } from "../../hooks/useGridViewport";
-import { formatCell, getCellOdds, type GridCounts } from "../../logic/gridCounts";
+import { formatCell, type GridCounts } from "../../logic/gridCounts";
 import { getGridShape, listCellDice, type GridLevel } from "../../logic/gridLevel";
 
 interface GridExplorerProps {
@@ -58,7 +58,7 @@ export function GridExplorer({
 }: GridExplorerProps) {
   const { cellCount, rowCount, columnCount } = getGridShape(level);
   const [cellIndex, setCellIndex] = useState(initialCellIndex ?? counts.maxCellIndex);
-  const maxOdds = getCellOdds(counts, counts.maxCellIndex);
+  const maxOdds = counts.getCellOdds(counts.maxCellIndex);
   const selection = getCellPosition(cellIndex, columnCount);
   const { viewport, zoom, panViewport, revealPosition } = useGridViewport(
     rowCount,
@@ -107,7 +107,7 @@ export function GridExplorer({
       <CellReadout
         knownDice={listCellDice(level, cellIndex)}
         otherPool={level.otherPool}
-        odds={getCellOdds(counts, cellIndex)}
+        odds={counts.getCellOdds(cellIndex)}
         outcomeCounts={outcomeCounts}
         onOpen={() => onOpenCell(cellIndex)}
       />
