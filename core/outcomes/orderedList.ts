@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+
 import { countFavourableByTotal, countOdds, countTotals, type TotalCounts } from "../counting";
 import { accumulateCounts, sumCountsInRange } from "../cumulativeCounts";
 import { countOutcomes, formatPool, listDieSides, removeFromPool, type Pool } from "../dice";
@@ -6,7 +8,6 @@ import type { Task } from "../scheduler";
 import {
   createOutcomeMatcher,
   PAGE_SIZE,
-  sumValues,
   type OutcomeList,
   type OutcomeQuery,
   type OutcomeRow,
@@ -22,7 +23,7 @@ function* sumTotals(counts: TotalCounts, totals: IntegerRange): Task<bigint> {
 function* countWithinTotals({ pool, totals }: OutcomeQuery, heldValues: number[]): Task<bigint> {
   if (totals === null) return countOutcomes(pool);
   const { minTotal, counts } = yield* countTotals(pool);
-  return yield* sumTotals({ minTotal: minTotal + sumValues(heldValues), counts }, totals);
+  return yield* sumTotals({ minTotal: minTotal + sum(heldValues), counts }, totals);
 }
 
 function* countSuccesses(

@@ -1,3 +1,5 @@
+import { sum } from "d3-array";
+
 import { createRollTest, type Condition } from "../conditions";
 import type { Pool } from "../dice";
 import { isInRange, type IntegerRange } from "../integerRange";
@@ -30,20 +32,16 @@ export interface OutcomeList {
   createPage(pageIndex: number): Task<OutcomeRow[]>;
 }
 
-export function sumValues(values: readonly number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
 /** Returns the functions that filter and describe single outcomes for `query`. */
 export function createOutcomeMatcher({ condition, verdict, totals }: OutcomeQuery) {
   const testRoll = createRollTest(condition);
   return {
     matchesQuery: (values: readonly number[]): boolean =>
-      (totals === null || isInRange(sumValues(values), totals)) &&
+      (totals === null || isInRange(sum(values), totals)) &&
       (verdict === "all" || testRoll(values) === (verdict === "succeeds")),
     createRow: (values: readonly number[], wayCount: number): OutcomeRow => ({
       values: [...values],
-      total: sumValues(values),
+      total: sum(values),
       isSuccess: testRoll(values),
       wayCount,
     }),

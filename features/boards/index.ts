@@ -1,4 +1,4 @@
-export { createBoardsStore, type BoardsStore } from "./boardsStore";
+export { createBoardsStore, selectCurrentBoard, type BoardsStore } from "./boardsStore";
 export { BoardHistory } from "./components/history/BoardHistory";
 export { BoardList } from "./components/list/BoardList";
 export { CreateBoardButton } from "./components/list/CreateBoardButton";

@@ -1,28 +1,25 @@
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
 import { App } from "@/app/App";
 import { createMemoryStorage } from "@/dev/standIns/memoryStorage";
 import { createStandInServices } from "@/dev/standIns/services";
 
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 
 const BOARDS = [{ name: "Five dice", pool: [{ sides: 6, count: 5 }], rollCount: 12 }];
 
-async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
 test("Stats counts the stored rolls", async () => {
   await renderApp({ boards: BOARDS });
-  await pressControl("tab", "Stats");
+  await pressControl("Stats", "tab");
   expect(await screen.findByLabelText("Rolls: 12")).toBeOnTheScreen();
 });
 
 test("with haptics off, a roll plays no feedback", async () => {
   const haptics = { playFeedback: jest.fn() };
   await renderApp({ boards: BOARDS, settings: { isHapticsEnabled: false } }, { haptics });
-  await pressControl("button", /^Five dice/);
-  await pressControl("button", "Roll all");
+  await pressControl(/^Five dice/);
+  await pressControl("Roll all");
   expect(haptics.playFeedback).not.toHaveBeenCalled();
 });
 
@@ -34,7 +31,7 @@ test("Try again opens the app after storage failed at start-up", async () => {
   await screen.findByText("Storage could not be opened");
 
   listKeys.mockResolvedValue([]);
-  await pressControl("button", "Try again");
+  await pressControl("Try again");
 
   expect(await screen.findByText("No boards yet")).toBeOnTheScreen();
 });

@@ -3,13 +3,10 @@ import { BackHandler } from "react-native";
 
 import { EXAMPLE_EVENTS } from "@/domain/events";
 
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 
 const FULL_HOUSE = EXAMPLE_EVENTS.find((event) => event.name === "Full house");
-
-async function pressControl(name, role = "button") {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 async function openEvents(serviceOverrides = {}) {
   await renderApp({ events: [FULL_HOUSE] }, serviceOverrides);

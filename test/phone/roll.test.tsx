@@ -2,15 +2,12 @@ import { act, fireEvent, screen, userEvent } from "@testing-library/react-native
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { pressControl } from "../support/pressControl";
 import { renderApp } from "../support/renderApp";
 
 const haptics = { playFeedback: jest.fn() };
 
 const getDice = () => screen.getAllByRole("button", { name: /^D6, / });
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 /** The tray has two columns of 180 points. */
 async function touchSecondDie(gestureTestId) {
@@ -21,11 +18,11 @@ async function touchSecondDie(gestureTestId) {
 beforeEach(async () => {
   haptics.playFeedback.mockClear();
   await renderApp({}, { haptics });
-  await pressButton("Create board");
+  await pressControl("Create board");
   await userEvent.type(await screen.findByLabelText("Board name"), "!", { submitEditing: true });
-  await pressButton("Add die");
-  await pressButton("Increase Number of dice");
-  await pressButton("Add 2×D6");
+  await pressControl("Add die");
+  await pressControl("Increase Number of dice");
+  await pressControl("Add 2×D6");
   fireEvent(await screen.findByTestId("dice-tray"), "layout", {
     nativeEvent: { layout: { width: 360, height: 400 } },
   });
@@ -34,7 +31,7 @@ beforeEach(async () => {
 });
 
 test("Roll all gives every die a value and plays the roll haptic", async () => {
-  await pressButton("Roll all");
+  await pressControl("Roll all");
 
   expect(screen.getAllByRole("button", { name: /^D6, [1-6]$/ })).toHaveLength(2);
   expect(haptics.playFeedback).toHaveBeenLastCalledWith("roll");
@@ -49,9 +46,9 @@ test("a tap rolls only the die under the finger", async () => {
 
 test("a long press leads to Edit value, which changes the total", async () => {
   await touchSecondDie("die-long-press");
-  await pressButton("Edit value");
+  await pressControl("Edit value");
   await userEvent.type(await screen.findByLabelText("Value"), "5");
-  await pressButton("Save");
+  await pressControl("Save");
 
   expect(getDice()[1]).toHaveAccessibleName("D6, 5");
   expect(screen.getByTestId("board-total")).toHaveTextContent("5");
@@ -65,9 +62,9 @@ test("a screen reader rolls and freezes a die through its actions", () => {
 });
 
 test("History keeps an undone roll in its steps and in its log", async () => {
-  await pressButton("Roll all");
-  await pressButton("Undo");
-  await pressButton("History");
+  await pressControl("Roll all");
+  await pressControl("Undo");
+  await pressControl("History");
   expect(await screen.findByText("Step 2 of 3")).toBeOnTheScreen();
 
   await userEvent.press(screen.getByRole("radio", { name: "Rolls" }));

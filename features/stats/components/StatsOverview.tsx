@@ -3,17 +3,16 @@ import { useShallow } from "zustand/react/shallow";
 
 import { Caption, EmptyState, LoadingCard, SegmentedControl } from "@/components";
 import { formatQuantity } from "@/core/format";
-import { findCurrentBoard } from "@/domain/boards";
 import { tallyRolls, type RollTally } from "@/domain/stats";
-import { useBoards, useRollLogs } from "@/features/boards";
+import { selectCurrentBoard, useBoards, useRollLogs } from "@/features/boards";
 
 import { TallyCharts } from "./TallyCharts";
 
 export function StatsOverview({ isFocused }: { isFocused: boolean }) {
   // The id and name alone, so that a roll does not render this tab again.
   const currentBoard = useBoards(
-    useShallow(({ boards }) => {
-      const board = findCurrentBoard(Object.values(boards));
+    useShallow((state) => {
+      const board = selectCurrentBoard(state);
       return board && { id: board.id, name: board.name };
     }),
   );
